@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useBackListener } from '../services/useBackListener';
+
+import { Scrim } from './Scrim';
+import { colors, radii, spacing } from './theme';
+
+type OverlayProps = {
+  onClose: () => void;
+  /** `side` is a full-height panel at the right edge. */
+  placement: 'center' | 'side';
+  panelStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/**
+ * A panel above a full-screen screen, in the same window, so that the system bars stay hidden. Mount it as
+ * the screen's last child, and set `aria-hidden` on what it covers.
+ */
+export function Overlay({ onClose, placement, panelStyle, children }: OverlayProps): ReactElement {
+  useBackListener(onClose);
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Scrim onPress={onClose} />
+      <SafeAreaView pointerEvents="box-none" style={[styles.area, styles[placement]]}>
+        <View role="dialog" style={[styles.panel, panelStyle]}>
+          {children}
+        </View>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
+  center: { justifyContent: 'center' },
+  side: { justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    width: 380,
+    maxHeight: '100%',
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,61 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+import { colors, radii, sizes, spacing } from './theme';
+
+type SheetProps = { title: string; onClose: () => void; children: ReactNode };
+
+/**
+ * A bottom sheet for portrait screens; mount it to show it. It opens a window of its own, which can bring
+ * the system bars back, so full-screen screens use `Overlay`.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.window, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <Scrim onPress={onClose} />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <View style={styles.header}>
+            <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" color="secondaryText" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.md, paddingRight: spacing.sm },
+  title: { flex: 1, paddingLeft: spacing.lg },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+});

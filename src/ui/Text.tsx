@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { colors, typography, type ColorName, type TextVariant } from './theme';
+
+type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName; isCentered?: boolean };
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      style={[typography[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      {...props}
+    />
+  );
+}
