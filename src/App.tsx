@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { ControlFontsProvider } from './controls/ControlFonts';
 import { Navigator, type NavigationRef } from './navigation/Navigator';
 import { getRuntime } from './runtime/useRuntime';
 import type { Services } from './services/Services';
@@ -22,7 +23,9 @@ export function App({ services, navigationRef }: AppProps): ReactElement {
       <ServicesContext value={services}>
         <StoreProvider store={getRuntime(services).store}>
           <SafeAreaProvider>
-            {(areFontsLoaded || fontError) && <Navigator navigationRef={navigationRef} />}
+            <ControlFontsProvider>
+              {(areFontsLoaded || fontError) && <Navigator navigationRef={navigationRef} />}
+            </ControlFontsProvider>
           </SafeAreaProvider>
         </StoreProvider>
       </ServicesContext>

@@ -3,6 +3,7 @@ import type { TextStyle } from 'react-native';
 export const colors = {
   background: '#0A0C11',
   tabBar: '#10131A',
+  thumbnail: '#0E1118',
   surface: '#141821',
   raisedSurface: '#1D2330',
   divider: '#2A3242',
@@ -46,3 +47,19 @@ export const typography = {
 
 export type ColorName = keyof typeof colors;
 export type TextVariant = keyof typeof typography;
+
+/** Gradients run from top to bottom, or from the centre outwards. */
+export const controlColors = {
+  backdrop: ['#171C28', '#0A0C11'],
+  fill: ['#323B4E', '#1B212D'],
+  border: ['#8793AB', '#586379'],
+  recess: ['#12161F', '#06070A'],
+  recessBorder: '#3A4458',
+  dimple: ['#181D28', '#2C3547'],
+  groove: '#12161E',
+  shadow: '#000000',
+  pad: '#0B0E14',
+  padDot: '#2F3849',
+  wheel: '#242B3A',
+  faceButtons: { A: '#6EE07F', B: '#FF6B72', X: '#5FB0FF', Y: '#FFD25A' },
+} as const;

@@ -1,0 +1,32 @@
+import { placeControls, REFERENCE_CANVAS } from '../model/geometry';
+import type { LayoutElement } from '../model/layout';
+
+import type { ControlFonts } from './ControlFonts';
+import { drawIdleControl } from './drawControl';
+import { rasterize } from './rasterize';
+
+type Elements = readonly LayoutElement[];
+
+const CANVAS_BOUNDS = { x: 0, y: 0, ...REFERENCE_CANVAS };
+
+// Elements are immutable, so an edit makes a new key and the old image is collected with the old array.
+const thumbnailsByElements = new WeakMap<Elements, { pixelWidth: number; uri: string }>();
+
+/** The cached image of any size, to show at once. */
+export function getCachedThumbnail(elements: Elements): string | undefined {
+  return thumbnailsByElements.get(elements)?.uri;
+}
+
+/** A PNG data URI that is at least `pixelWidth` wide. */
+export function renderThumbnail(elements: Elements, pixelWidth: number, fonts: ControlFonts): string {
+  const cachedThumbnail = thumbnailsByElements.get(elements);
+  if (cachedThumbnail && cachedThumbnail.pixelWidth >= pixelWidth) return cachedThumbnail.uri;
+
+  const image = rasterize(CANVAS_BOUNDS, pixelWidth / CANVAS_BOUNDS.width, (canvas) => {
+    for (const control of placeControls(elements, CANVAS_BOUNDS, 1)) drawIdleControl(canvas, control, fonts);
+  });
+  const uri = `data:image/png;base64,${image.encodeToBase64()}`;
+  image.dispose();
+  thumbnailsByElements.set(elements, { pixelWidth, uri });
+  return uri;
+}
