@@ -1,6 +1,7 @@
-import { createEntityAdapter, createSlice, type EntityState } from '@reduxjs/toolkit';
+import { createEntityAdapter, createSelector, createSlice, type EntityState } from '@reduxjs/toolkit';
 
 import type { Layout } from '../model/layout';
+import { createCopyName } from '../model/layoutNames';
 import { CLASSIC_LAYOUT_ID, PRESET_LAYOUTS, PRESETS } from '../model/presets';
 import type { Settings } from '../model/settings';
 
@@ -23,13 +24,21 @@ export const layoutsAdapter = createEntityAdapter<Layout>({
 export const layoutsSlice = createSlice({
   name: 'layouts',
   initialState: layoutsAdapter.getInitialState({ unreadableCount: 0 }),
-  reducers: { layoutSaved: layoutsAdapter.setOne, layoutRemoved: layoutsAdapter.removeOne },
+  reducers: { layoutSaved: layoutsAdapter.setOne, layoutsAdded: layoutsAdapter.addMany, layoutRemoved: layoutsAdapter.removeOne },
 });
 
 /** Custom layouts, newest first. */
 export const { selectAll: selectCustomLayouts } = layoutsAdapter.getSelectors(
   (state: State) => state.layouts,
 );
+
+export const selectCustomLayoutNames = createSelector([selectCustomLayouts], (layouts) =>
+  layouts.map(({ name }) => name),
+);
+
+export function selectUnreadableLayoutCount(state: State): number {
+  return state.layouts.unreadableCount;
+}
 
 export function selectLayoutById(state: State, layoutId: string): Layout | undefined {
   return PRESET_LAYOUTS.find(({ id }) => id === layoutId) ?? state.layouts.entities[layoutId];
@@ -62,6 +71,12 @@ export function saveLayout(
     dispatch(layoutsSlice.actions.layoutSaved(layout));
     return layout;
   };
+}
+
+/** Saves a custom copy of a preset or a custom layout. Returns it, or null when the write failed. */
+export function duplicateLayout({ name, elements }: LayoutContent): Thunk<Layout | null, State> {
+  return (dispatch, getState) =>
+    dispatch(saveLayout({ name: createCopyName(name, selectCustomLayoutNames(getState())), elements }));
 }
 
 export function deleteLayout(layoutId: string): Thunk<void, State> {

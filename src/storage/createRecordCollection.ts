@@ -34,7 +34,11 @@ export function writeRecord<Value>(
 export type RecordCollection<Value> = {
   /** Unreadable records are counted, and stay stored unchanged. */
   loadAll(): { records: Value[]; unreadableCount: number };
+  /** Includes the IDs of unreadable records. */
+  getAllIds(): string[];
   save(record: Value): void;
+  /** Saves records whose IDs are unused. When a write throws, removes those already written and rethrows. */
+  addAll(records: readonly Value[]): void;
   remove(id: string): void;
 };
 
@@ -44,13 +48,37 @@ export function createRecordCollection<Value extends { id: string }>(
   keyPrefix: string,
   schema: z.ZodType<Value>,
 ): RecordCollection<Value> {
-  return {
-    loadAll() {
-      const keys = store.getAllKeys().filter((key) => key.startsWith(keyPrefix));
-      const records = keys.flatMap((key) => readRecord(store, key, schema) ?? []);
-      return { records, unreadableCount: keys.length - records.length };
-    },
-    save: (record) => writeRecord(store, keyPrefix + record.id, schema, record),
-    remove: (id) => store.remove(keyPrefix + id),
-  };
+  function getAllIds(): string[] {
+    const keys = store.getAllKeys().filter((key) => key.startsWith(keyPrefix));
+    return keys.map((key) => key.slice(keyPrefix.length));
+  }
+
+  function loadAll(): { records: Value[]; unreadableCount: number } {
+    const ids = getAllIds();
+    const records = ids.flatMap((id) => readRecord(store, keyPrefix + id, schema) ?? []);
+    return { records, unreadableCount: ids.length - records.length };
+  }
+
+  function save(record: Value): void {
+    writeRecord(store, keyPrefix + record.id, schema, record);
+  }
+
+  function remove(id: string): void {
+    store.remove(keyPrefix + id);
+  }
+
+  function addAll(records: readonly Value[]): void {
+    const writtenIds: string[] = [];
+    try {
+      for (const record of records) {
+        save(record);
+        writtenIds.push(record.id);
+      }
+    } catch (error) {
+      writtenIds.forEach(remove);
+      throw error;
+    }
+  }
+
+  return { getAllIds, loadAll, save, remove, addAll };
 }

@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { deviceSchema, type Device } from '../model/device';
 import type { Layout } from '../model/layout';
@@ -27,7 +27,8 @@ export function createStorage(store: KeyValueStore): Storage {
   const settingSchemas: [string, z.ZodType][] = Object.entries(settingsSchema.shape);
 
   return {
-    layouts: createRecordCollection<Layout>(store, 'layout/', customLayoutSchema),
+    // Every layout is validated at start-up, which the compiled schema does several times faster.
+    layouts: createRecordCollection<Layout>(store, 'layout/', z.compile(customLayoutSchema)),
     devices: createRecordCollection(store, 'device/', deviceSchema),
     loadSettings() {
       const storedEntries = settingSchemas
