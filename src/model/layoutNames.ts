@@ -35,7 +35,10 @@ export function createCopyName(name: string, existingNames: readonly string[]): 
 }
 
 /** Renames each layout whose name is in `existingNames` or on an earlier layout to "Name (2)", "Name (3)", … */
-export function renameClashingLayouts(layouts: readonly Layout[], existingNames: readonly string[]): Layout[] {
+export function renameClashingLayouts(
+  layouts: readonly Layout[],
+  existingNames: readonly string[],
+): Layout[] {
   const usedNames = new Set(existingNames.map(normalizeName));
   // A generated name must not displace a later layout that could keep its own name.
   const incomingNames = new Set(layouts.map(({ name }) => normalizeName(name)));

@@ -24,7 +24,11 @@ export const layoutsAdapter = createEntityAdapter<Layout>({
 export const layoutsSlice = createSlice({
   name: 'layouts',
   initialState: layoutsAdapter.getInitialState({ unreadableCount: 0 }),
-  reducers: { layoutSaved: layoutsAdapter.setOne, layoutsAdded: layoutsAdapter.addMany, layoutRemoved: layoutsAdapter.removeOne },
+  reducers: {
+    layoutSaved: layoutsAdapter.setOne,
+    layoutsAdded: layoutsAdapter.addMany,
+    layoutRemoved: layoutsAdapter.removeOne,
+  },
 });
 
 /** Custom layouts, newest first. */

@@ -65,7 +65,9 @@ function validateDocument(document: unknown): LayoutFileResult {
   }
   const { version, layouts } = header.data;
   if (typeof version === 'number' && version > FILE_FORMAT_VERSION) {
-    return { failureMessage: 'This file is from a newer version of TV Gamepad. Update the app to import it.' };
+    return {
+      failureMessage: 'This file is from a newer version of TV Gamepad. Update the app to import it.',
+    };
   }
   if (version !== FILE_FORMAT_VERSION) {
     return { failureMessage: `This file has no valid "version". ${EXPORT_AGAIN_ADVICE}` };
@@ -86,7 +88,8 @@ export function parseLayoutFile(bytes: Uint8Array): LayoutFileResult {
     text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
     return {
-      failureMessage: "This file isn't UTF-8 text. Choose a layout file or, if you edited one, save it as UTF-8.",
+      failureMessage:
+        "This file isn't UTF-8 text. Choose a layout file or, if you edited one, save it as UTF-8.",
     };
   }
 

@@ -29,7 +29,8 @@ export function ImportButton({ style }: { style: StyleProp<ViewStyle> }): ReactE
     const outcome = await dispatch(importLayouts());
     setIsImporting(false);
     if (outcome.status === 'failed') setFailureMessage(outcome.failureMessage);
-    if (outcome.status === 'imported') showToast(describeImport(outcome.layouts.length, outcome.renamedCount));
+    if (outcome.status === 'imported')
+      showToast(describeImport(outcome.layouts.length, outcome.renamedCount));
   }
 
   return (

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Share2 from 'lucide-react-native/icons/share-2';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -95,7 +95,7 @@ export function LayoutOptions({
           <OptionRow icon={TextCursorInput} label="Rename" onPress={onRename} />
           <OptionRow icon={Copy} label="Duplicate" onPress={handleDuplicate} />
           <OptionRow icon={Share2} label="Export" onPress={handleExport} />
-          <OptionRow icon={Trash2} label="Delete" color="danger" onPress={onDelete} />
+          <OptionRow icon={Trash} label="Delete" color="danger" onPress={onDelete} />
         </View>
       )}
     </>
