@@ -1,4 +1,10 @@
+import type { Settings } from '../model/settings';
 import type { Point } from '../model/shapes';
+
+export type InputSettings = Pick<
+  Settings,
+  'stickDeadZone' | 'pointerSpeed' | 'tiltSensitivity' | 'tiltDeadZoneDeg'
+>;
 
 export type TouchPhase = 'down' | 'move' | 'up' | 'cancel';
 
@@ -13,9 +19,9 @@ export type TouchPoint = Point & { id: number };
  * - dpad: the direction, each -1, 0 or 1
  * - trigger: `y` is the height of the touch, from 0 at the bottom edge to 1 at the top edge
  * - touchpad: the position of the first pointer, from 0 to 1 across the shape
- * - tilt: `x` is the steering value from -1 to 1, and `y` the calibrated angle in degrees
+ * - tilt: `x` is the steering value from -1 to 1, and `y` the calibrated angle in degrees, also while inactive
  */
 export type ControlFeedback = Point & {
-  /** Touched, or latched by a toggle. */
+  /** Touched, latched by a toggle, or tilted beyond the dead zone. */
   isActive: boolean;
 };
