@@ -9,8 +9,10 @@ import { colors, radii, spacing } from './theme';
 
 type OverlayProps = {
   onClose: () => void;
-  /** `side` is a full-height panel at the right edge. */
+  /** `side` is the right edge. */
   placement: 'center' | 'side';
+  /** Leaves the screen behind the panel undimmed, for a change that shows live. */
+  isScrimClear?: boolean;
   panelStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -19,11 +21,17 @@ type OverlayProps = {
  * A panel above a full-screen screen, in the same window, so that the system bars stay hidden. Mount it as
  * the screen's last child, and set `aria-hidden` on what it covers.
  */
-export function Overlay({ onClose, placement, panelStyle, children }: OverlayProps): ReactElement {
+export function Overlay({
+  onClose,
+  placement,
+  isScrimClear,
+  panelStyle,
+  children,
+}: OverlayProps): ReactElement {
   useBackListener(onClose);
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Scrim onPress={onClose} />
+      <Scrim isClear={isScrimClear} onPress={onClose} />
       <SafeAreaView pointerEvents="box-none" style={[styles.area, styles[placement]]}>
         <View role="dialog" style={[styles.panel, panelStyle]}>
           {children}

@@ -8,6 +8,7 @@ import {
   type SkCanvas,
   type SkPaint,
   type SkPath,
+  type SkRRect,
 } from '@shopify/react-native-skia';
 
 import { createCircle, type Point, type Rect, type Shape } from '../../model/shapes';
@@ -63,10 +64,12 @@ export function drawWithPaint(options: PaintOptions, draw: (paint: SkPaint) => v
   paint.dispose();
 }
 
+export function toRoundedRect({ x, y, width, height, cornerRadius }: Shape): SkRRect {
+  return { rect: { x, y, width, height }, rx: cornerRadius, ry: cornerRadius };
+}
+
 export function drawShape(canvas: SkCanvas, shape: Shape, options: PaintOptions): void {
-  const { x, y, width, height, cornerRadius } = shape;
-  const roundedRect = { rect: { x, y, width, height }, rx: cornerRadius, ry: cornerRadius };
-  drawWithPaint(options, (paint) => canvas.drawRRect(roundedRect, paint));
+  drawWithPaint(options, (paint) => canvas.drawRRect(toRoundedRect(shape), paint));
 }
 
 export function drawCircle(canvas: SkCanvas, radius: number, options: PaintOptions): void {

@@ -9,14 +9,11 @@ import { drawText } from './labels';
 import {
   BORDER_WIDTH_DP,
   drawChevron,
-  drawCircle,
   drawRotated,
   drawShape,
   drawWithPaint,
   expandShape,
 } from './primitives';
-
-export const TOUCH_MARK_RADIUS_DP = 30;
 
 const DOT_SPACING_DP = 20;
 const HINT_AREA_HEIGHT_DP = 40;
@@ -58,14 +55,4 @@ export function drawTouchpad(canvas: SkCanvas, { element, shape, fonts }: Artwor
     color: colors.secondaryText,
     fontFamily: fontFamilies.medium,
   });
-}
-
-export function drawTouchpadOutline(canvas: SkCanvas, { shape }: ArtworkContext): void {
-  drawShape(canvas, expandShape(shape, -1), { color: colors.accent, strokeWidth: 2 });
-}
-
-/** The halo under the finger. */
-export function drawTouchMark(canvas: SkCanvas): void {
-  drawCircle(canvas, TOUCH_MARK_RADIUS_DP, { color: colors.accent, opacity: 0.5, blurSigma: 12 });
-  drawCircle(canvas, TOUCH_MARK_RADIUS_DP, { color: colors.accent, opacity: 0.6, strokeWidth: 1.5 });
 }
