@@ -1,0 +1,9 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// The app's source lies outside this project root. Without this, edits there do not refresh the page.
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;

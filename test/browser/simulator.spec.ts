@@ -1,0 +1,46 @@
+import { LIVING_ROOM_TV } from '../../dev/fakes/bluetooth/hosts';
+
+import { expect, getBounds, test } from './support';
+
+test('a bond survives a restart of the app', async ({ page, phone }) => {
+  await phone.open();
+  await page.evaluate(
+    (address) => window.simulator.bluetooth.binding.createBond(address),
+    LIVING_ROOM_TV.address,
+  );
+  await phone.skipTimeMs(5000);
+
+  await phone.restart();
+
+  const bondedDevices = await page.evaluate(() => window.simulator.bluetooth.binding.getBondedDevices());
+  expect(bondedDevices).toMatchObject([{ address: LIVING_ROOM_TV.address }]);
+});
+
+test('the app starts in the given simulated state with the given records', async ({ page, phone }) => {
+  await phone.open({ phone: { adapterState: 'off' }, settings: { pointerSpeed: 9 } });
+
+  expect(await page.evaluate(() => window.simulator.bluetooth.binding.getAdapterState())).toBe('off');
+  expect(await page.evaluate(() => window.simulator.keyValueStore.getAllKeys())).toEqual([
+    'setting/pointerSpeed',
+  ]);
+});
+
+test('system Back returns from a tab to the first one', async ({ page, phone, touchScreen }) => {
+  await phone.open();
+  await touchScreen.tap(page.getByRole('tab', { name: 'Layouts' }));
+  await phone.waitForRoute('Layouts');
+
+  await phone.pressBack();
+
+  await expect(page.getByRole('tab', { name: 'Play' })).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a bottom inset moves the tabs up', async ({ page, phone }) => {
+  await phone.open();
+  const tab = page.getByRole('tab', { name: 'Play' });
+  const initialBounds = await getBounds(tab);
+
+  await phone.setSafeAreaInsets({ bottom: 48 });
+
+  await expect.poll(async () => (await getBounds(tab)).y).toBeLessThan(initialBounds.y);
+});

@@ -1,0 +1,65 @@
+import path from 'node:path';
+
+import { test as baseTest, expect, type CDPSession } from '@playwright/test';
+
+import { createPhone, type Phone } from './createPhone';
+import { createTouchScreen, type TouchScreen } from './createTouchScreen';
+import { saveScreenshot } from './saveScreenshot';
+
+export { expect };
+export type { Phone };
+export { getBounds, getPoint, type Finger, type Point, type TouchScreen } from './createTouchScreen';
+
+export type ScreenshotOptions = { textScale: number };
+
+type Fixtures = {
+  phone: Phone;
+  touchScreen: TouchScreen;
+  /** Writes `screenshots/<project>/<name>.png`. */
+  captureScreenshot(name: string): Promise<void>;
+  devToolsSession: CDPSession;
+  previewOrigin: string;
+  pageGuard: void;
+};
+
+const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
+
+export const test = baseTest.extend<Fixtures & ScreenshotOptions>({
+  textScale: [1, { option: true }],
+
+  previewOrigin: ({ baseURL }, provide) => provide(new URL(baseURL ?? '').origin),
+
+  devToolsSession: async ({ context, page }, provide) => provide(await context.newCDPSession(page)),
+
+  phone: ({ page, devToolsSession, previewOrigin }, provide) =>
+    provide(createPhone(page, devToolsSession, previewOrigin)),
+
+  touchScreen: ({ devToolsSession }, provide) => provide(createTouchScreen(devToolsSession)),
+
+  captureScreenshot: ({ page, textScale }, provide, { project }) =>
+    provide((name) =>
+      saveScreenshot(page, path.join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`), textScale),
+    ),
+
+  // Fails every test in which the page throws or makes a request to another origin. The request is blocked.
+  pageGuard: [
+    async ({ context, page, previewOrigin }, provide) => {
+      const pageErrors: string[] = [];
+      const externalUrls: string[] = [];
+      page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+      await context.route(
+        (url) => url.origin !== previewOrigin,
+        (route) => {
+          externalUrls.push(route.request().url());
+          return route.abort();
+        },
+      );
+
+      await provide();
+
+      expect(pageErrors, 'uncaught errors in the page').toEqual([]);
+      expect(externalUrls, 'requests that leave the preview').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
