@@ -10,11 +10,12 @@ import type { Services } from '../services/Services';
 import { createStorage } from '../storage/createStorage';
 
 import { devicesAdapter, devicesSlice } from './devicesSlice';
+import { editorReducer } from './editorSlice';
 import { layoutsAdapter, layoutsSlice } from './layoutsSlice';
 import { settingsSlice } from './settingsSlice';
 import type { ThunkContext } from './thunks';
 
-const rootReducer = combineSlices(devicesSlice, layoutsSlice, settingsSlice);
+const rootReducer = combineSlices(devicesSlice, layoutsSlice, settingsSlice, { editor: editorReducer });
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;

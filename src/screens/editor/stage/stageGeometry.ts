@@ -1,0 +1,116 @@
+import { ELEMENT_TYPES, type ElementType } from '../../../model/bindings';
+import { CANVAS_RECT, convertFrameToRect } from '../../../model/editing/frames';
+import { CORNERS, getCornerPoint, type Corner } from '../../../model/editing/transforms';
+import { fitCanvas, getElementShape } from '../../../model/geometry';
+import type { LayoutElement } from '../../../model/layout';
+import {
+  getCenter,
+  getDistanceToShape,
+  shiftInside,
+  type Point,
+  type Rect,
+  type Size,
+} from '../../../model/shapes';
+import { sizes, spacing } from '../../../ui/theme';
+
+export const HANDLE_RADIUS_DP = 7;
+
+/** Handles keep this far apart, which leaves room between them to drag the smallest control. */
+const MIN_SELECTION_SIZE_DP = 44;
+const SELECTION_PADDING_DP = 3;
+const HANDLE_HIT_RADIUS_DP = sizes.touchTarget / 2;
+const CONTROL_HIT_SLOP_DP = 20;
+
+/** The stage holds the canvas and the palette. All rectangles are in dp of the stage. */
+export type StageGeometry = {
+  bounds: Rect;
+  canvas: Rect;
+  palette: Rect;
+  /** Stage dp per dp of the reference canvas. */
+  scale: number;
+};
+
+export type TouchTarget =
+  | { kind: 'palette'; type: ElementType }
+  | { kind: 'handle'; element: LayoutElement; corner: Corner }
+  | { kind: 'control'; element: LayoutElement }
+  | { kind: 'background' };
+
+export function getStageGeometry({ width, height }: Size): StageGeometry {
+  const contentWidth = width - 2 * spacing.sm;
+  const paletteY = height - sizes.touchTarget - spacing.xs;
+  const canvasArea = { x: spacing.sm, y: spacing.sm, width: contentWidth, height: paletteY - 2 * spacing.sm };
+  const canvas = fitCanvas(canvasArea);
+  return {
+    bounds: { x: 0, y: 0, width, height },
+    canvas,
+    palette: { x: spacing.sm, y: paletteY, width: contentWidth, height: sizes.touchTarget },
+    scale: canvas.width / CANVAS_RECT.width,
+  };
+}
+
+/** The rectangle around `element` whose corners are the resize handles. */
+export function getSelectionRect(element: LayoutElement, { bounds, canvas }: StageGeometry): Rect {
+  const rect = convertFrameToRect(element, canvas);
+  const center = getCenter(rect);
+  const width = Math.max(rect.width + 2 * SELECTION_PADDING_DP, MIN_SELECTION_SIZE_DP);
+  const height = Math.max(rect.height + 2 * SELECTION_PADDING_DP, MIN_SELECTION_SIZE_DP);
+  return shiftInside(
+    { x: center.x - width / 2, y: center.y - height / 2, width, height },
+    {
+      x: HANDLE_RADIUS_DP,
+      y: HANDLE_RADIUS_DP,
+      width: bounds.width - 2 * HANDLE_RADIUS_DP,
+      height: bounds.height - 2 * HANDLE_RADIUS_DP,
+    },
+  );
+}
+
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+/** The smallest control under `point`, so that one inside another stays reachable, or else the nearest. */
+function findControl(
+  point: Point,
+  elements: readonly LayoutElement[],
+  canvas: Rect,
+): LayoutElement | undefined {
+  return elements
+    .map((element) => ({
+      element,
+      distance: Math.max(getDistanceToShape(point, getElementShape(element, canvas)), 0),
+      area: element.w * element.h,
+    }))
+    .filter(({ distance }) => distance <= CONTROL_HIT_SLOP_DP)
+    .reverse() // Of equal controls, the last one is drawn on top.
+    .sort((first, second) => first.distance - second.distance || first.area - second.area)[0]?.element;
+}
+
+function findPaletteType(point: Point, palette: Rect): ElementType | undefined {
+  if (point.y < palette.y) return undefined;
+  return ELEMENT_TYPES[Math.floor(((point.x - palette.x) / palette.width) * ELEMENT_TYPES.length)];
+}
+
+/** Where a handle and a control both are in reach, the one whose centre is nearer to `point` wins. */
+export function findTouchTarget(
+  point: Point,
+  geometry: StageGeometry,
+  elements: readonly LayoutElement[],
+  selectedElement: LayoutElement | undefined,
+): TouchTarget {
+  const type = findPaletteType(point, geometry.palette);
+  if (type) return { kind: 'palette', type };
+
+  const element = findControl(point, elements, geometry.canvas);
+  if (selectedElement) {
+    const selectionRect = getSelectionRect(selectedElement, geometry);
+    const controlDistance = element
+      ? getDistance(point, getCenter(convertFrameToRect(element, geometry.canvas)))
+      : Infinity;
+    const reach = Math.min(HANDLE_HIT_RADIUS_DP, controlDistance);
+    const corner = CORNERS.find((other) => getDistance(point, getCornerPoint(selectionRect, other)) < reach);
+    if (corner) return { kind: 'handle', element: selectedElement, corner };
+  }
+  return element ? { kind: 'control', element } : { kind: 'background' };
+}
