@@ -1,0 +1,102 @@
+import { waitFor } from '../../modules/hid-device/src';
+import type { DeviceBrand } from '../model/device';
+
+import { attemptConnection } from './attemptConnection';
+import { IDLE_STATE } from './connectionState';
+import type { DeviceList } from './createDeviceList';
+import { toDevice, type ListedDevice } from './listedDevice';
+import type { OperationContext } from './operation';
+import { pairFromHost } from './pairFromHost';
+import { superviseLink } from './superviseLink';
+
+export const SCAN_DURATION_MS = 20_000;
+export const NAME_SEARCH_TIMEOUT_MS = 60_000;
+/** How long a second device with the same name has to appear before the first one is connected. */
+export const AMBIGUITY_WINDOW_MS = 2000;
+/** Limits the renders that a busy scan causes. */
+const PUBLISH_INTERVAL_MS = 250;
+
+/** These TVs are not discoverable as hosts: they have to find the phone. */
+const HOST_PAIRING_BRANDS: readonly (DeviceBrand | undefined)[] = ['samsung', 'lg'];
+
+export function needsPairingFromHost({ isPaired, brand }: ListedDevice): boolean {
+  return !isPaired && HOST_PAIRING_BRANDS.includes(brand);
+}
+
+/** Scans into `list`, and calls `shouldStop` at every interval. */
+async function fillList(
+  context: OperationContext,
+  list: DeviceList,
+  durationMs: number,
+  shouldStop: () => boolean,
+): Promise<void> {
+  const { hidDevice, clock } = context;
+  await waitFor<void>(context, durationMs, (resolve) => {
+    let timer = clock.startTimer(PUBLISH_INTERVAL_MS, handleInterval);
+    function handleInterval(): void {
+      timer = clock.startTimer(PUBLISH_INTERVAL_MS, handleInterval);
+      if (shouldStop()) resolve();
+    }
+    return [hidDevice.scan(durationMs, list.addResult), { remove: () => timer.remove() }];
+  });
+}
+
+export async function scanForDevices(
+  context: OperationContext,
+  list: DeviceList,
+  publishEntries: (entries: readonly ListedDevice[]) => void,
+): Promise<void> {
+  const endTimeMs = context.clock.getTimeMs() + SCAN_DURATION_MS;
+  context.setState({ status: 'scanning', device: null, search: { method: 'scan', endTimeMs } });
+  publishEntries(list.getEntries());
+
+  await fillList(context, list, SCAN_DURATION_MS, () => {
+    publishEntries(list.getEntries());
+    return false;
+  });
+
+  list.appendUnnamedDevices();
+  publishEntries(list.getEntries());
+  context.setState(IDLE_STATE);
+}
+
+/** Takes the shortest way to a link that the entry allows. */
+export async function connectListedDevice(
+  context: OperationContext,
+  list: DeviceList,
+  entry: ListedDevice,
+): Promise<void> {
+  if (needsPairingFromHost(entry)) return pairFromHost(context, 'discoverable', entry.brand);
+  const canDiscoverBluetooth = context.hidDevice.canDiscoverBluetooth();
+
+  if (entry.address !== null) {
+    const device = toDevice(entry, entry.address);
+    const failure = await attemptConnection(context, device);
+    // The address in a network record is not always the real one.
+    const isAddressDoubtful = failure === 'timeout' && !context.hidDevice.isBonded(device.id) && !entry.isOnBluetooth;
+    if (!isAddressDoubtful || !canDiscoverBluetooth) return superviseLink(context, device, failure);
+  }
+
+  if (!canDiscoverBluetooth) return pairFromHost(context, 'systemSettings', entry.brand);
+  return connectByName(context, list, entry);
+}
+
+async function connectByName(context: OperationContext, list: DeviceList, entry: ListedDevice): Promise<void> {
+  const { clock, setState } = context;
+  const name = entry.name ?? '';
+  const endTimeMs = clock.getTimeMs() + NAME_SEARCH_TIMEOUT_MS;
+  setState({ status: 'scanning', device: null, search: { method: 'name', name, brand: entry.brand, endTimeMs } });
+
+  let firstMatchTimeMs: number | undefined;
+  await fillList(context, list, NAME_SEARCH_TIMEOUT_MS, () => {
+    if (list.findBluetoothDevicesByName(name).length === 0) return false;
+    firstMatchTimeMs ??= clock.getTimeMs();
+    return clock.getTimeMs() - firstMatchTimeMs >= AMBIGUITY_WINDOW_MS;
+  });
+
+  const candidates = list.findBluetoothDevicesByName(name);
+  const [device] = candidates;
+  if (!device) return setState({ status: 'failed', device: null, reason: 'nameNotFound' });
+  if (candidates.length > 1) return setState({ status: 'failed', device: null, reason: 'nameAmbiguous', candidates });
+  return superviseLink(context, device, await attemptConnection(context, device));
+}
