@@ -21,6 +21,7 @@ export type FakeServices = Services & {
   files: FakeFiles;
   activity: FakeActivity;
   shownToasts: string[];
+  announcements: string[];
 };
 
 export type FakeServicesOptions = FakeBluetoothOptions & {
@@ -52,6 +53,7 @@ function createFakeKeepAwake(): FakeKeepAwake {
 export function createFakeServices(clock: Clock, options: FakeServicesOptions = {}): FakeServices {
   const bluetooth = createFakeBluetooth(clock, options);
   const shownToasts: string[] = [];
+  const announcements: string[] = [];
 
   return {
     bluetooth,
@@ -64,6 +66,8 @@ export function createFakeServices(clock: Clock, options: FakeServicesOptions = 
     activity: createFakeActivity(bluetooth),
     createUuid: () => crypto.randomUUID(),
     getDate: () => new Date(FAKE_START_DATE.getTime() + clock.getTimeMs()),
+    announcements,
+    announce: (message) => announcements.push(message),
     shownToasts,
     showToast: (title) => shownToasts.push(title),
   };

@@ -7,7 +7,10 @@ import { attemptRegistration, waitForLinkState, type OperationContext } from './
 export const POST_BOND_DELAY_MS = 2000;
 
 /** Registers, bonds when necessary, and opens the link. Resolves to null when the link is up. */
-export async function attemptConnection(context: OperationContext, device: Device): Promise<FailureReason | null> {
+export async function attemptConnection(
+  context: OperationContext,
+  device: Device,
+): Promise<FailureReason | null> {
   const { hidDevice, signal, setState } = context;
 
   setState({ status: 'connecting', device, step: 'registering' });

@@ -1,7 +1,12 @@
 import type { Device, DeviceBrand } from '../model/device';
 
 /** Why the phone cannot scan or connect at present. */
-export const BLOCKERS = ['permissionUndetermined', 'permissionDenied', 'bluetoothOff', 'unsupported'] as const;
+export const BLOCKERS = [
+  'permissionUndetermined',
+  'permissionDenied',
+  'bluetoothOff',
+  'unsupported',
+] as const;
 
 export type Blocker = (typeof BLOCKERS)[number];
 export type Availability = Blocker | 'checking' | 'ready';

@@ -13,7 +13,7 @@ import type { Availability } from './connectionState';
 export type AvailabilityMonitor = {
   getAvailability(): Availability;
   onChange(listener: (availability: Availability) => void): Subscription;
-  /** Shows the system's prompt, or opens the app's settings when Android will no longer show it. */
+  /** Shows the system's prompt. */
   requestPermission(): Promise<void>;
   /** Asks for the HID profile again after `unsupported`. */
   recheckSupport(): void;
@@ -82,8 +82,7 @@ export function createAvailabilityMonitor(
     getAvailability: () => availability,
     onChange: changes.addListener,
     async requestPermission() {
-      if (permission?.canAskAgain === false) binding.openAppSettings();
-      else setPermission(await binding.requestPermissions());
+      setPermission(await binding.requestPermissions());
     },
     recheckSupport() {
       if (support === 'missing') support = 'rechecking';

@@ -20,7 +20,7 @@ import {
 import { createAvailabilityMonitor, type AvailabilityMonitor } from './createAvailabilityMonitor';
 import { createDeviceList } from './createDeviceList';
 import { createOperationRunner } from './createOperationRunner';
-import type { ListedDevice } from './listedDevice';
+import { createBluetoothEntry, toDevice, type ListedDevice } from './listedDevice';
 import type { Operation } from './operation';
 import { pairFromHost } from './pairFromHost';
 import { connectListedDevice, scanForDevices } from './scanOperations';
@@ -38,6 +38,8 @@ export type Connection = {
   stopScan(): void;
   connect(device: Device): void;
   connectListedDevice(entry: ListedDevice): void;
+  /** `address` is a result of `parseAddress`. */
+  connectToAddress(address: string): void;
   pairFromHost(method: BondMethod, brand?: DeviceBrand): void;
   /** Repeats what has failed. */
   retry(): void;
@@ -147,6 +149,10 @@ export function createConnection({
     connect,
     connectListedDevice: (entry) =>
       runIfAvailable((context) => connectListedDevice(context, deviceList, entry), null),
+    connectToAddress(address) {
+      const entry = deviceList.getEntries().find((listedDevice) => listedDevice.address === address);
+      connect(toDevice(entry ?? createBluetoothEntry({ address, name: null, deviceClass: 0 }), address));
+    },
     pairFromHost: (method, brand) => runIfAvailable((context) => pairFromHost(context, method, brand), null),
     retry,
     disconnect,

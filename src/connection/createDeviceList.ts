@@ -56,10 +56,15 @@ export function createDeviceList(
   /** Merges `update` into `entry`, or appends it when `entry` is undefined. Returns the row's key. */
   function saveEntry(update: ListedDevice, entry?: ListedDevice): string {
     const savedEntry = entry ? mergeEntries(entry, update) : update;
-    entries = entry ? entries.map((other) => (other === entry ? savedEntry : other)) : [...entries, savedEntry];
+    entries = entry
+      ? entries.map((other) => (other === entry ? savedEntry : other))
+      : [...entries, savedEntry];
     if (update.name !== null) {
       const name = normalizeName(update.name);
-      keysByNormalizedName.set(name, (keysByNormalizedName.get(name) ?? new Set<string>()).add(savedEntry.key));
+      keysByNormalizedName.set(
+        name,
+        (keysByNormalizedName.get(name) ?? new Set<string>()).add(savedEntry.key),
+      );
     }
     return savedEntry.key;
   }

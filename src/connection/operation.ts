@@ -25,7 +25,10 @@ export type OperationContext = {
 export type Operation = (context: OperationContext) => Promise<void>;
 
 /** Resolves to null when the phone is registered. */
-export async function attemptRegistration({ hidDevice, signal }: OperationContext): Promise<FailureReason | null> {
+export async function attemptRegistration({
+  hidDevice,
+  signal,
+}: OperationContext): Promise<FailureReason | null> {
   try {
     await hidDevice.register(HID_DESCRIPTOR, signal);
     return null;

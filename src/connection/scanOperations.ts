@@ -73,7 +73,8 @@ export async function connectListedDevice(
     const device = toDevice(entry, entry.address);
     const failure = await attemptConnection(context, device);
     // The address in a network record is not always the real one.
-    const isAddressDoubtful = failure === 'timeout' && !context.hidDevice.isBonded(device.id) && !entry.isOnBluetooth;
+    const isAddressDoubtful =
+      failure === 'timeout' && !context.hidDevice.isBonded(device.id) && !entry.isOnBluetooth;
     if (!isAddressDoubtful || !canDiscoverBluetooth) return superviseLink(context, device, failure);
   }
 
@@ -81,11 +82,19 @@ export async function connectListedDevice(
   return connectByName(context, list, entry);
 }
 
-async function connectByName(context: OperationContext, list: DeviceList, entry: ListedDevice): Promise<void> {
+async function connectByName(
+  context: OperationContext,
+  list: DeviceList,
+  entry: ListedDevice,
+): Promise<void> {
   const { clock, setState } = context;
   const name = entry.name ?? '';
   const endTimeMs = clock.getTimeMs() + NAME_SEARCH_TIMEOUT_MS;
-  setState({ status: 'scanning', device: null, search: { method: 'name', name, brand: entry.brand, endTimeMs } });
+  setState({
+    status: 'scanning',
+    device: null,
+    search: { method: 'name', name, brand: entry.brand, endTimeMs },
+  });
 
   let firstMatchTimeMs: number | undefined;
   await fillList(context, list, NAME_SEARCH_TIMEOUT_MS, () => {
@@ -97,6 +106,7 @@ async function connectByName(context: OperationContext, list: DeviceList, entry:
   const candidates = list.findBluetoothDevicesByName(name);
   const [device] = candidates;
   if (!device) return setState({ status: 'failed', device: null, reason: 'nameNotFound' });
-  if (candidates.length > 1) return setState({ status: 'failed', device: null, reason: 'nameAmbiguous', candidates });
+  if (candidates.length > 1)
+    return setState({ status: 'failed', device: null, reason: 'nameAmbiguous', candidates });
   return superviseLink(context, device, await attemptConnection(context, device));
 }

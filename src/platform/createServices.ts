@@ -1,6 +1,7 @@
 import { toast } from 'burnt';
 import { requireNativeModule } from 'expo';
 import { randomUUID } from 'expo-crypto';
+import { AccessibilityInfo } from 'react-native';
 
 import type { HidDeviceBinding } from '../../modules/hid-device/src';
 import type { Services } from '../services/Services';
@@ -25,5 +26,6 @@ export function createServices(): Services {
     createUuid: randomUUID,
     getDate: () => new Date(),
     showToast: (title) => void toast({ title }),
+    announce: (message) => AccessibilityInfo.announceForAccessibility(message),
   };
 }

@@ -69,5 +69,8 @@ export type Services = {
   createUuid(): string;
   /** Wall-clock time, for stored timestamps. */
   getDate(): Date;
+  /** TalkBack reads a toast by itself. */
   showToast(title: string): void;
+  /** Makes TalkBack read `message`. */
+  announce(message: string): void;
 };

@@ -9,13 +9,16 @@ import {
 import type { Services } from '../services/Services';
 import { createStorage } from '../storage/createStorage';
 
+import { connectionSlice } from './connectionSlice';
 import { devicesAdapter, devicesSlice } from './devicesSlice';
 import { editorReducer } from './editorSlice';
 import { layoutsAdapter, layoutsSlice } from './layoutsSlice';
 import { settingsSlice } from './settingsSlice';
 import type { ThunkContext } from './thunks';
 
-const rootReducer = combineSlices(devicesSlice, layoutsSlice, settingsSlice, { editor: editorReducer });
+const rootReducer = combineSlices(connectionSlice, devicesSlice, layoutsSlice, settingsSlice, {
+  editor: editorReducer,
+});
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;

@@ -12,6 +12,8 @@ type ListRowProps = Omit<TouchableProps, 'children'> & {
   subtitle?: ReactNode;
   color?: ColorName;
   trailing?: ReactNode;
+  /** Truncates the title and the subtitle, which keeps the row's height constant. */
+  isSingleLine?: boolean;
 };
 
 /** A row of a card or a sheet. It is a button only when it has `onPress`. */
@@ -21,6 +23,7 @@ export function ListRow({
   subtitle,
   color,
   trailing,
+  isSingleLine,
   style,
   ...props
 }: ListRowProps): ReactElement {
@@ -30,11 +33,11 @@ export function ListRow({
         <Icon icon={icon} color={color} />
       </View>
       <View style={styles.text}>
-        <Text variant="heading" color={color} numberOfLines={2}>
+        <Text variant="heading" color={color} numberOfLines={isSingleLine ? 1 : 2}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="secondaryText">
+          <Text variant="caption" color="secondaryText" numberOfLines={isSingleLine ? 1 : undefined}>
             {subtitle}
           </Text>
         )}

@@ -1,7 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Screen } from '../../ui/Screen';
+import type { ConnectionState } from '../../connection/connectionState';
+import { useRuntime } from '../../runtime/useRuntime';
+import { selectAvailability, selectConnection } from '../../state/connectionSlice';
+import { selectLastDevice } from '../../state/devicesSlice';
+import { useAppSelector } from '../../state/hooks';
+import { Button } from '../../ui/Button';
+import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { StatusChip, type StatusTone } from '../../ui/StatusChip';
+import { spacing } from '../../ui/theme';
+import { RecoveryButton } from '../shared/connection/RecoveryButton';
+
+import { CurrentLayoutCard } from './CurrentLayoutCard';
+import { HomeStatus } from './HomeStatus';
+
+const CHIPS: Record<ConnectionState['status'], { label: string; tone: StatusTone }> = {
+  idle: { label: 'Not connected', tone: 'neutral' },
+  scanning: { label: 'Searching', tone: 'pending' },
+  connecting: { label: 'Connecting', tone: 'pending' },
+  connected: { label: 'Connected', tone: 'success' },
+  reconnecting: { label: 'Reconnecting', tone: 'pending' },
+  failed: { label: 'Not connected', tone: 'failure' },
+};
+
+function MainButton({ state }: { state: ConnectionState }): ReactElement {
+  const navigation = useNavigation();
+  const { connection } = useRuntime();
+  const availability = useAppSelector(selectAvailability);
+  const lastDevice = useAppSelector(selectLastDevice);
+
+  if (availability === 'unsupported' || availability === 'checking') {
+    return <Button label="Connect" tone="primary" disabled />;
+  }
+  switch (state.status) {
+    case 'connected':
+      return (
+        <Button label="Start" icon={Play} tone="primary" onPress={() => navigation.navigate('Controller')} />
+      );
+    case 'connecting':
+    case 'reconnecting':
+      return <Button label="Cancel" onPress={connection.disconnect} />;
+    case 'failed':
+      return <RecoveryButton reason={state.reason} />;
+    default:
+      return (
+        <Button
+          label="Connect"
+          tone="primary"
+          onPress={() => (lastDevice ? connection.connect(lastDevice) : navigation.navigate('DeviceScan'))}
+        />
+      );
+  }
+}
 
 export function HomeScreen(): ReactElement {
-  return <Screen title="Play">{null}</Screen>;
+  const state = useAppSelector(selectConnection);
+  return (
+    <Screen
+      title="Play"
+      headerAction={<StatusChip {...CHIPS[state.status]} />}
+      footer={<MainButton state={state} />}
+    >
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <HomeStatus state={state} />
+        <CurrentLayoutCard />
+      </ScreenScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { FailedState } from '../../connection/connectionState';
+import { describeFailure } from '../../connection/describeFailure';
+import { useRuntime } from '../../runtime/useRuntime';
+import { selectConnection } from '../../state/connectionSlice';
+import { selectLastDevice } from '../../state/devicesSlice';
+import { useAppSelector } from '../../state/hooks';
+import { Button } from '../../ui/Button';
+import { Icon, type IconComponent } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { colors, radii, sizes, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { getFailureContent, RECONNECTING_MESSAGE } from '../shared/connection/statusContent';
+import { useRecoveryAction } from '../shared/connection/useRecoveryAction';
+
+function Pill({ icon, text, color }: { icon: IconComponent; text: string; color: string }): ReactElement {
+  return (
+    <View role="status" style={[styles.pill, { backgroundColor: color }]}>
+      <Icon icon={icon} size={20} />
+      <Text variant="heading" numberOfLines={1} style={styles.shrinking}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function FailureCard({ state }: { state: FailedState }): ReactElement {
+  const { icon, tone } = getFailureContent(state);
+  const { title, message } = describeFailure(state);
+  const action = useRecoveryAction(state.reason, 'Reconnect');
+  return (
+    <View role="status" style={styles.card}>
+      <View style={styles.cardHeader}>
+        <Icon icon={icon} color={tone === 'failure' ? 'danger' : 'warning'} />
+        <Text variant="action" style={styles.shrinking}>
+          {title}
+        </Text>
+      </View>
+      <Text variant="caption" color="secondaryText">
+        {message}
+      </Text>
+      <Button tone="primary" isCompact style={styles.cardButton} {...action} />
+    </View>
+  );
+}
+
+function ConnectPill(): ReactElement {
+  const navigation = useNavigation();
+  const { connection } = useRuntime();
+  const lastDevice = useAppSelector(selectLastDevice);
+  return (
+    <Touchable
+      aria-label="Not connected, trying the controls. Connect"
+      onPress={() => (lastDevice ? connection.connect(lastDevice) : navigation.navigate('DeviceScan'))}
+      style={styles.quietTarget}
+    >
+      <View style={styles.quietPill}>
+        <Text variant="small" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          Just trying ·{' '}
+          <Text variant="small" color="accent">
+            Connect
+          </Text>
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Mount it after the surface that it covers. Only the banner itself takes touches. */
+export function ConnectionBanner(): ReactElement | null {
+  const state = useAppSelector(selectConnection);
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  if (state.status === 'connected') return null;
+
+  const isIdle = state.status === 'idle' || state.status === 'scanning';
+  return (
+    <View
+      testID="connection-banner"
+      style={[styles.area, { top, right, bottom, left }, isIdle ? styles.bottomArea : styles.topArea]}
+    >
+      {isIdle && <ConnectPill />}
+      {state.status === 'connecting' && (
+        <Pill icon={BluetoothSearching} text={`Connecting to ${state.device.name}…`} color={colors.divider} />
+      )}
+      {state.status === 'reconnecting' && (
+        <Pill icon={BluetoothOff} text={RECONNECTING_MESSAGE} color={colors.dangerBanner} />
+      )}
+      {state.status === 'failed' && <FailureCard state={state} />}
+    </View>
+  );
+}
+
+const MAX_BANNER_WIDTH_DP = 420;
+
+const styles = StyleSheet.create({
+  area: {
+    position: 'absolute',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  topArea: { paddingTop: spacing.md },
+  bottomArea: { justifyContent: 'flex-end' },
+  shrinking: { flexShrink: 1 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+  },
+  card: {
+    width: '100%',
+    maxWidth: MAX_BANNER_WIDTH_DP,
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    backgroundColor: colors.raisedSurface,
+  },
+  cardHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  cardButton: { marginTop: spacing.xs },
+  // The presets leave only a strip along the bottom edge free, so the pill is lower than its touch target.
+  quietTarget: { justifyContent: 'flex-end', paddingBottom: spacing.xs },
+  quietPill: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.raisedSurface,
+  },
+});

@@ -1,0 +1,71 @@
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useRuntime } from '../../runtime/useRuntime';
+import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { Card } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { sizes, spacing } from '../../ui/theme';
+import { Beacon } from '../shared/connection/Beacon';
+
+import { useRemainingSeconds } from './useRemainingSeconds';
+
+const BEACON_HEIGHT_FRACTION = 0.17;
+
+function Progress({ endTimeMs }: { endTimeMs: number }): ReactElement {
+  return (
+    <Text role="timer" variant="heading" style={styles.progress}>
+      Searching · {useRemainingSeconds(endTimeMs)} s left
+    </Text>
+  );
+}
+
+/** Has the same height during and after the scan, so that the rows below stay in place. */
+export function ScanHeader({ endTimeMs }: { endTimeMs: number | null }): ReactElement {
+  const { connection, hidDevice } = useRuntime();
+  const { height } = useWindowDimensions();
+  const isScanning = endTimeMs !== null;
+
+  return (
+    <View style={styles.header}>
+      <Beacon
+        icon={BluetoothSearching}
+        tone={isScanning ? 'success' : 'neutral'}
+        size={Math.round(height * BEACON_HEIGHT_FRACTION)}
+        isPulsing={isScanning}
+      />
+      <View style={styles.status}>
+        {isScanning ? (
+          <Progress endTimeMs={endTimeMs} />
+        ) : (
+          <Button label="Rescan" icon={RotateCw} isCompact onPress={connection.startScan} />
+        )}
+      </View>
+      <Text variant="caption" color="secondaryText" isCentered>
+        Open the Bluetooth pairing screen on your TV.
+      </Text>
+      {!hidDevice.canDiscoverBluetooth() && (
+        <Card style={styles.card}>
+          <ListRow
+            icon={Settings}
+            color="accent"
+            title="Pair a new TV"
+            subtitle="Android 9 to 11 find new Bluetooth devices only in their own settings."
+            onPress={() => connection.pairFromHost('systemSettings')}
+          />
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center' },
+  status: { height: sizes.touchTarget, justifyContent: 'center', marginBottom: spacing.xs },
+  progress: { fontVariant: ['tabular-nums'] },
+  card: { alignSelf: 'stretch', marginTop: spacing.lg },
+});
