@@ -72,13 +72,18 @@ function ConnectPill(): ReactElement {
   );
 }
 
+type ConnectionBannerProps = {
+  /** Offers Connect in place of the failure's card. */
+  isFailureHidden?: boolean;
+};
+
 /** Mount it after the surface that it covers. Only the banner itself takes touches. */
-export function ConnectionBanner(): ReactElement | null {
+export function ConnectionBanner({ isFailureHidden }: ConnectionBannerProps): ReactElement | null {
   const state = useAppSelector(selectConnection);
   const { top, right, bottom, left } = useSafeAreaInsets();
   if (state.status === 'connected') return null;
 
-  const isIdle = state.status === 'idle' || state.status === 'scanning';
+  const isIdle = state.status === 'idle' || state.status === 'scanning' || isFailureHidden;
   return (
     <View
       testID="connection-banner"
@@ -91,7 +96,7 @@ export function ConnectionBanner(): ReactElement | null {
       {state.status === 'reconnecting' && (
         <Pill icon={BluetoothOff} text={RECONNECTING_MESSAGE} color={colors.dangerBanner} />
       )}
-      {state.status === 'failed' && <FailureCard state={state} />}
+      {state.status === 'failed' && !isFailureHidden && <FailureCard state={state} />}
     </View>
   );
 }

@@ -10,21 +10,13 @@ import { selectLastDevice } from '../../state/devicesSlice';
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
-import { StatusChip, type StatusTone } from '../../ui/StatusChip';
+import { StatusChip } from '../../ui/StatusChip';
 import { spacing } from '../../ui/theme';
 import { RecoveryButton } from '../shared/connection/RecoveryButton';
+import { STATUS_CHIPS } from '../shared/connection/statusChips';
 
 import { CurrentLayoutCard } from './CurrentLayoutCard';
 import { HomeStatus } from './HomeStatus';
-
-const CHIPS: Record<ConnectionState['status'], { label: string; tone: StatusTone }> = {
-  idle: { label: 'Not connected', tone: 'neutral' },
-  scanning: { label: 'Searching', tone: 'pending' },
-  connecting: { label: 'Connecting', tone: 'pending' },
-  connected: { label: 'Connected', tone: 'success' },
-  reconnecting: { label: 'Reconnecting', tone: 'pending' },
-  failed: { label: 'Not connected', tone: 'failure' },
-};
 
 function MainButton({ state }: { state: ConnectionState }): ReactElement {
   const navigation = useNavigation();
@@ -61,7 +53,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       title="Play"
-      headerAction={<StatusChip {...CHIPS[state.status]} />}
+      headerAction={<StatusChip {...STATUS_CHIPS[state.status]} />}
       footer={<MainButton state={state} />}
     >
       <ScreenScrollView contentContainerStyle={styles.content}>

@@ -1,0 +1,93 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Layout, LayoutElement } from '../../model/layout';
+import { useBackListener } from '../../services/useBackListener';
+import { selectConnection } from '../../state/connectionSlice';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { changeSettings } from '../../state/settingsSlice';
+import { IconButton } from '../../ui/IconButton';
+import { Overlay } from '../../ui/Overlay';
+import { StatusChip } from '../../ui/StatusChip';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+import { LayoutGrid } from '../layout-picker/LayoutGrid';
+import { RemotePad } from '../remote/RemotePad';
+import { STATUS_CHIPS } from '../shared/connection/statusChips';
+
+import { AdjustPanel } from './AdjustPanel';
+import { MenuPanel, type PanelName } from './MenuPanel';
+
+const PANELS: Record<PanelName, { title?: string; width: number; height?: '100%' }> = {
+  menu: { width: 372 },
+  layouts: { title: 'Switch layout', width: 600, height: '100%' },
+  remote: { title: 'TV remote', width: 500 },
+  adjust: { title: 'Adjust', width: 300 },
+};
+
+type ControllerOverlayProps = {
+  initialPanel: PanelName;
+  elements: readonly LayoutElement[];
+  isTestingDraft: boolean;
+  /** Absent when there is no tilt to recalibrate. */
+  onRecalibrate?: () => void;
+  onExit: () => void;
+  onClose: () => void;
+};
+
+export function ControllerOverlay({
+  initialPanel,
+  elements,
+  ...menuProps
+}: ControllerOverlayProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { status, device } = useAppSelector(selectConnection);
+  const [panel, setPanel] = useState(initialPanel);
+  const { title, width, height } = PANELS[panel];
+  const { label, tone } = STATUS_CHIPS[status];
+  const canGoBack = panel !== initialPanel;
+  useBackListener(() => setPanel(initialPanel), canGoBack);
+
+  function switchLayout(layout: Layout): void {
+    dispatch(changeSettings({ currentLayoutId: layout.id }));
+    menuProps.onClose();
+  }
+
+  return (
+    <Overlay
+      placement="side"
+      isScrimClear={panel === 'adjust'}
+      panelStyle={{ width, height }}
+      onClose={menuProps.onClose}
+    >
+      <View style={[styles.header, !canGoBack && styles.indentedHeader]}>
+        {canGoBack && (
+          <IconButton icon={ArrowLeft} label="Back to menu" onPress={() => setPanel(initialPanel)} />
+        )}
+        <View style={styles.heading}>
+          {title !== undefined && (
+            <Text role="heading" variant="action">
+              {title}
+            </Text>
+          )}
+          {(panel === 'menu' || panel === 'remote') && (
+            <StatusChip label={status === 'connected' && device ? device.name : label} tone={tone} />
+          )}
+        </View>
+        <IconButton icon={X} label="Close" color="secondaryText" onPress={menuProps.onClose} />
+      </View>
+      {panel === 'menu' && <MenuPanel onOpenPanel={setPanel} {...menuProps} />}
+      {panel === 'layouts' && <LayoutGrid onSelect={switchLayout} />}
+      {panel === 'remote' && <RemotePad direction="row" />}
+      {panel === 'adjust' && <AdjustPanel elements={elements} />}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  indentedHeader: { paddingLeft: spacing.lg },
+  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,0 +1,63 @@
+import { useEffect, useState } from 'react';
+
+import type { RemoteKey } from '../../../modules/hid-device/src';
+import { usePlayHaptic } from '../../runtime/usePlayHaptic';
+import { useRuntime } from '../../runtime/useRuntime';
+import { useInterruptionListener } from '../../services/useInterruptionListener';
+import { selectConnection } from '../../state/connectionSlice';
+import { useAppSelector } from '../../state/hooks';
+import type { TouchableProps } from '../../ui/Touchable';
+
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+
+export type RemoteKeyProps = Pick<
+  TouchableProps,
+  'disabled' | 'onPressIn' | 'onPressOut' | 'accessibilityActions' | 'onAccessibilityAction'
+>;
+
+export type RemoteKeys = {
+  heldKey: RemoteKey | null;
+  backKey: RemoteKey;
+  /** Makes a `Touchable` hold `key` while it is pressed, so that the TV repeats it. */
+  getKeyProps(key: RemoteKey): RemoteKeyProps;
+};
+
+export function useRemoteKeys(): RemoteKeys {
+  const { reportScheduler } = useRuntime();
+  const playHaptic = usePlayHaptic();
+  const { status, device } = useAppSelector(selectConnection);
+  const [heldKey, setHeldKey] = useState<RemoteKey | null>(null);
+
+  function releaseKey(): void {
+    reportScheduler.setRemoteKeys([]);
+    setHeldKey(null);
+  }
+
+  function pressKey(key: RemoteKey): void {
+    // Pressable delays the onPressOut of a short tap, and drops it when the next tap comes first.
+    reportScheduler.setRemoteKeys([]);
+    reportScheduler.setRemoteKeys([key]);
+    playHaptic();
+    setHeldKey(key);
+  }
+
+  useInterruptionListener(releaseKey);
+  useEffect(() => () => reportScheduler.setRemoteKeys([]), [reportScheduler]);
+
+  return {
+    heldKey,
+    // LG TVs ignore the Consumer page's Back.
+    backKey: device?.brand === 'lg' ? 'escape' : 'back',
+    getKeyProps: (key) => ({
+      disabled: status !== 'connected',
+      onPressIn: () => pressKey(key),
+      onPressOut: releaseKey,
+      // TalkBack activates without a press-in or a press-out.
+      accessibilityActions: ACTIVATE_ACTIONS,
+      onAccessibilityAction: () => {
+        pressKey(key);
+        releaseKey();
+      },
+    }),
+  };
+}
