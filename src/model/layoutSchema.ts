@@ -14,6 +14,9 @@ import {
 /** Absorbs the floating-point error of sums such as `x + w`. */
 const BOUNDS_TOLERANCE = 1e-9;
 
+/** Keeps a single layout far below the size limit of a layout file. */
+const MAX_ELEMENT_ID_LENGTH = 64;
+
 const OUT_OF_BOUNDS_MESSAGE = 'Move this control back inside the screen.';
 
 /** Counts code points, so that a character outside the Basic Multilingual Plane counts once. */
@@ -30,7 +33,7 @@ const sizeSchema = z
 
 export const elementSchema = z
   .object({
-    id: z.string().min(1),
+    id: z.string().min(1).max(MAX_ELEMENT_ID_LENGTH),
     type: z.enum(ELEMENT_TYPES),
     x: positionSchema,
     y: positionSchema,
