@@ -1,44 +1,35 @@
 import { FAKE_START_DATE } from '../../dev/fakes/createFakeServices';
 import { createStoreFixture } from '../../test/fixtures/createStoreFixture';
-import type { Device } from '../model/device';
+import { BEDROOM_TV, RASPBERRY_PI } from '../../test/fixtures/devices';
 
 import { forgetDevice, saveConnectedDevice, selectLastDevice, selectSavedDevices } from './devicesSlice';
-
-const bedroomTv: Device = {
-  id: 'A4:77:33:10:20:30',
-  name: 'Bedroom TV',
-  type: 'tv',
-  lastConnectedAt: null,
-  source: 'bluetooth',
-};
-const kitchenTv: Device = { ...bedroomTv, id: 'A4:77:33:10:20:31', name: 'Kitchen TV' };
 
 test('keeps the last connected device and its connection time across a restart', () => {
   const { store, loadStateAfterRestart } = createStoreFixture();
 
-  store.dispatch(saveConnectedDevice(bedroomTv));
+  store.dispatch(saveConnectedDevice(BEDROOM_TV));
 
   expect(selectLastDevice(loadStateAfterRestart())).toEqual({
-    ...bedroomTv,
+    ...BEDROOM_TV,
     lastConnectedAt: FAKE_START_DATE.toISOString(),
   });
 });
 
 test('removes only the forgotten device from storage', () => {
   const { store, loadStateAfterRestart } = createStoreFixture();
-  store.dispatch(saveConnectedDevice(bedroomTv));
-  store.dispatch(saveConnectedDevice(kitchenTv));
+  store.dispatch(saveConnectedDevice(BEDROOM_TV));
+  store.dispatch(saveConnectedDevice(RASPBERRY_PI));
 
-  store.dispatch(forgetDevice(bedroomTv.id));
+  store.dispatch(forgetDevice(BEDROOM_TV.id));
 
-  expect(selectSavedDevices(loadStateAfterRestart())).toMatchObject([{ name: 'Kitchen TV' }]);
+  expect(selectSavedDevices(loadStateAfterRestart())).toMatchObject([{ name: RASPBERRY_PI.name }]);
 });
 
 test('clears the last device ID when that device is forgotten', () => {
   const { store, loadStateAfterRestart } = createStoreFixture();
-  store.dispatch(saveConnectedDevice(bedroomTv));
+  store.dispatch(saveConnectedDevice(BEDROOM_TV));
 
-  store.dispatch(forgetDevice(bedroomTv.id));
+  store.dispatch(forgetDevice(BEDROOM_TV.id));
 
   expect(loadStateAfterRestart().settings.lastDeviceId).toBeNull();
 });
@@ -47,7 +38,7 @@ test('shows an error when a device cannot be stored', () => {
   const { store, services } = createStoreFixture();
   services.keyValueStore.failsWrites = true;
 
-  store.dispatch(saveConnectedDevice(bedroomTv));
+  store.dispatch(saveConnectedDevice(BEDROOM_TV));
 
   expect(services.shownToasts).toContain("Couldn't remember this device. Free up some storage and try again.");
 });

@@ -1,7 +1,37 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../ui/Screen';
+import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { SettingSlider } from '../shared/SettingSlider';
+
+import { AboutSection } from './AboutSection';
+import { DevicesSection } from './DevicesSection';
+import { FeelSection } from './FeelSection';
+import { PointerPreview } from './previews/PointerPreview';
+import { StickPreview } from './previews/StickPreview';
+import { useScrollLock } from './previews/useScrollLock';
+import { TiltSection } from './TiltSection';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+  const { isScrollLocked, trackTouches } = useScrollLock();
+
+  return (
+    <Screen title="Settings">
+      <ScreenScrollView scrollEnabled={!isScrollLocked}>
+        <FeelSection />
+        <Section title="Controls">
+          <StickPreview onTouches={trackTouches} />
+          <SettingSlider name="buttonScale" />
+          <SettingSlider name="stickDeadZone" />
+        </Section>
+        <Section title="Touchpad and mouse">
+          <PointerPreview onTouches={trackTouches} />
+          <SettingSlider name="pointerSpeed" />
+        </Section>
+        <TiltSection />
+        <DevicesSection />
+        <AboutSection />
+      </ScreenScrollView>
+    </Screen>
+  );
 }

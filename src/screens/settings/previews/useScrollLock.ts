@@ -1,0 +1,25 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+
+import type { TouchHandler } from '../../../controls/useTouchForwarding';
+
+type ScrollLock = { isScrollLocked: boolean; trackTouches: TouchHandler };
+
+/** Locked while a pointer is on a preview: Android's scroll view would take over a vertical drag and cancel it. */
+export function useScrollLock(): ScrollLock {
+  const pointerIdsRef = useRef(new Set<number>());
+  const [isScrollLocked, setIsScrollLocked] = useState(false);
+
+  const trackTouches = useCallback<TouchHandler>((phase, touches) => {
+    const pointerIds = pointerIdsRef.current;
+    if (phase === 'down') touches.forEach(({ id }) => pointerIds.add(id));
+    if (phase === 'up') touches.forEach(({ id }) => pointerIds.delete(id));
+    if (phase === 'cancel') pointerIds.clear();
+    setIsScrollLocked(pointerIds.size > 0);
+  }, []);
+
+  // Leaving the screen unmounts the previews, which then report no release.
+  useFocusEffect(useCallback(() => () => trackTouches('cancel', []), [trackTouches]));
+
+  return { isScrollLocked, trackTouches };
+}
