@@ -18,6 +18,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { LayoutPickerScreen } from '../screens/layout-picker/LayoutPickerScreen';
 import { LayoutsScreen } from '../screens/layouts/LayoutsScreen';
 import { RemoteScreen } from '../screens/remote/RemoteScreen';
+import { LicensesScreen } from '../screens/settings/licenses/LicensesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { colors } from '../ui/theme';
 
@@ -72,6 +73,7 @@ export function Navigator({ navigationRef }: { navigationRef?: NavigationRef }):
         <Stack.Screen name="DeviceScan" component={DeviceScanScreen} />
         <Stack.Screen name="LayoutPicker" component={LayoutPickerScreen} />
         <Stack.Screen name="Remote" component={RemoteScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Group screenOptions={FULL_SCREEN_OPTIONS}>
           <Stack.Screen name="Controller" component={ControllerScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />

@@ -16,6 +16,7 @@ export type StackRoutes = {
   /** Plays the current layout, or the editor's unsaved `draftElements`. */
   Controller: { draftElements: LayoutElement[] } | undefined;
   Remote: undefined;
+  Licenses: undefined;
   /** Edits the custom layout `layoutId`, or a new layout. */
   Editor: { layoutId: string } | undefined;
 };

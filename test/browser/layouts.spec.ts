@@ -86,7 +86,7 @@ test("refuses another layout's name", async ({ page, phone }) => {
 
 test('keeps the typed name when the write fails', async ({ page, phone }) => {
   await openLayoutsTab(page, phone, { layouts: [fighter] });
-  await page.evaluate(() => (window.simulator.services.keyValueStore.failsWrites = true));
+  await page.evaluate(() => (window.simulator.keyValueStore.failsWrites = true));
 
   await renameLayout(page, 'Fighter', 'Brawler');
 

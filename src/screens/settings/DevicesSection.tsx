@@ -13,15 +13,21 @@ import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
+import { formatLastPlayed } from '../shared/connection/formatLastPlayed';
+import { DEVICE_ICONS } from '../shared/connection/statusContent';
 
 import { ForgetDevicesSheet } from './ForgetDevicesSheet';
 
 export function DevicesSection(): ReactElement {
-  const { hidBinding } = useServices();
+  const { hidBinding, getDate } = useServices();
   const devices = useAppSelector(selectSavedDevices);
   const connectionState = useAppSelector(selectConnection);
   const [devicesToForget, setDevicesToForget] = useState<Device[] | null>(null);
-  const connectedDeviceId = connectionState.status === 'connected' ? connectionState.device.id : null;
+
+  function describeDevice({ id, lastConnectedAt }: Device): string | undefined {
+    if (connectionState.status === 'connected' && connectionState.device.id === id) return 'Connected';
+    return lastConnectedAt === null ? undefined : `Played ${formatLastPlayed(lastConnectedAt, getDate())}`;
+  }
 
   return (
     <Section title="Devices">
@@ -33,7 +39,7 @@ export function DevicesSection(): ReactElement {
           key={device.id}
           icon={DEVICE_ICONS[device.type]}
           title={device.name}
-          subtitle={device.id === connectedDeviceId ? 'Connected' : describeLastPlayed(device)}
+          subtitle={describeDevice(device)}
           trailing={
             <Button
               label="Forget"

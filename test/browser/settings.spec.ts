@@ -1,0 +1,212 @@
+import type { Locator, Page } from '@playwright/test';
+
+import appConfig from '../../app.json';
+import { SAVED_COMPUTER, SAVED_TV } from '../fixtures/devices';
+
+import { expect, getBounds, getPoint, test, type Phone, type TouchScreen } from './support';
+import { waitForFrames } from './support/createPhone';
+
+async function openSettings(page: Page, phone: Phone, options?: Parameters<Phone['open']>[0]): Promise<void> {
+  await phone.open(options);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+}
+
+function getSlider(page: Page, label: string): Locator {
+  return page.getByRole('slider', { name: label });
+}
+
+async function dragSliderToMaximum(slider: Locator, touchScreen: TouchScreen): Promise<void> {
+  await slider.scrollIntoViewIfNeeded();
+  await touchScreen.drag(slider, await getPoint(slider, { x: 1, y: 0.5 }));
+}
+
+function getSensorListenerCount(page: Page): Promise<number> {
+  return page.evaluate(() => window.simulator.motionSensors.getListenerCount());
+}
+
+test('keeps every setting across a restart', async ({ page, phone, touchScreen }) => {
+  const maximumsByLabel = {
+    'Button size': '150 %',
+    'Stick dead zone': '30 %',
+    'Pointer speed': '10',
+    'Tilt sensitivity': '10',
+    'Tilt dead zone': '20°',
+  };
+  await openSettings(page, phone);
+  await page.getByRole('radio', { name: 'Heavy' }).click();
+  await page.getByRole('switch', { name: 'Haptics' }).click();
+  await page.getByRole('switch', { name: 'Keep screen on' }).click();
+  for (const label of Object.keys(maximumsByLabel)) await dragSliderToMaximum(getSlider(page, label), touchScreen);
+
+  await phone.restart();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Heavy' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Haptics' })).not.toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Keep screen on' })).not.toBeChecked();
+  for (const [label, maximum] of Object.entries(maximumsByLabel)) {
+    await expect(getSlider(page, label)).toHaveAccessibleName(`${label}, ${maximum}`);
+  }
+});
+
+test('plays a haptic strength when it is chosen', async ({ page, phone }) => {
+  await openSettings(page, phone);
+
+  await page.getByRole('radio', { name: 'Light' }).click();
+  await page.getByRole('radio', { name: 'Heavy' }).click();
+
+  expect(await page.evaluate(() => window.simulator.haptics.playedTicks)).toEqual(['light', 'heavy']);
+});
+
+test.describe('previews', () => {
+  test('resize the button with the button size', async ({ page, phone, touchScreen }) => {
+    await openSettings(page, phone);
+    const initialBounds = await getBounds(phone.getControl('A'));
+
+    await dragSliderToMaximum(getSlider(page, 'Button size'), touchScreen);
+
+    await expect
+      .poll(async () => (await getBounds(phone.getControl('A'))).width)
+      .toBeCloseTo(initialBounds.width * 1.5);
+  });
+
+  test('apply the dead zone to the stick', async ({ page, phone, touchScreen }) => {
+    await openSettings(page, phone, { settings: { stickDeadZone: 0.3 } });
+    const radius = (await getBounds(phone.getControl('LS'))).width / 2;
+
+    const finger = await touchScreen.press(phone.getControl('LS'));
+    await finger.moveBy({ x: 0, y: -radius * 0.65 });
+
+    await expect(page.getByText('Stick sends 50 %')).toBeVisible();
+  });
+
+  test('move the pointer twice as far at twice the speed', async ({ page, phone, touchScreen }) => {
+    async function measureCursorTravel(): Promise<number> {
+      const cursor = page.getByTestId('preview-cursor');
+      await phone.getControl('POINTER').scrollIntoViewIfNeeded();
+      const start = await getPoint(cursor);
+      const finger = await touchScreen.press(phone.getControl('POINTER'));
+      await finger.moveBy({ x: 50, y: 0 });
+      await finger.lift();
+      await waitForFrames(page);
+      return (await getPoint(cursor)).x - start.x;
+    }
+    await openSettings(page, phone, { settings: { pointerSpeed: 5 } });
+    const initialTravel = await measureCursorTravel();
+
+    await dragSliderToMaximum(getSlider(page, 'Pointer speed'), touchScreen);
+
+    expect((await measureCursorTravel()) / initialTravel).toBeCloseTo(2, 1);
+  });
+
+  test('send nothing to a connected TV', async ({ page, phone, touchScreen }) => {
+    await phone.open();
+    await phone.connectToTv();
+    await phone.pressBack();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+
+    await touchScreen.press(phone.getControl('A'));
+
+    await expect.poll(() => page.evaluate(() => window.simulator.haptics.playedTicks)).toEqual(['medium']);
+    expect(await page.evaluate(() => window.simulator.reports)).toEqual([]);
+  });
+});
+
+test.describe('the tilt sensor', () => {
+  test('runs only between Try tilt and Stop', async ({ page, phone }) => {
+    await openSettings(page, phone);
+    await phone.getControl('STEER').scrollIntoViewIfNeeded();
+    expect(await getSensorListenerCount(page)).toBe(0);
+
+    await page.getByRole('button', { name: 'Try tilt' }).click();
+    await expect.poll(() => getSensorListenerCount(page)).toBe(1);
+
+    await page.getByRole('button', { name: 'Stop' }).click();
+    await expect.poll(() => getSensorListenerCount(page)).toBe(0);
+  });
+
+  test('stops on another tab', async ({ page, phone }) => {
+    await openSettings(page, phone);
+    await page.getByRole('button', { name: 'Try tilt' }).click();
+
+    await page.getByRole('tab', { name: 'Layouts' }).click();
+
+    await expect.poll(() => getSensorListenerCount(page)).toBe(0);
+  });
+
+  test('stops in the background', async ({ page, phone }) => {
+    await openSettings(page, phone);
+    await page.getByRole('button', { name: 'Try tilt' }).click();
+
+    await page.evaluate(() => window.simulator.activity.setForeground(false));
+
+    await expect.poll(() => getSensorListenerCount(page)).toBe(0);
+  });
+});
+
+test('says when the tilt sensitivity cannot reach full lock', async ({ page, phone }) => {
+  await openSettings(page, phone, { settings: { tiltSensitivity: 2, tiltDeadZoneDeg: 0 } });
+
+  await expect(page.getByText('Full lock is out of reach: steering stops at 60 %.')).toBeVisible();
+});
+
+test.describe('forgetting devices', () => {
+  const devices = [SAVED_TV, SAVED_COMPUTER];
+
+  test('removes one device and keeps the other', async ({ page, phone }) => {
+    await openSettings(page, phone, { devices });
+
+    await page.getByRole('button', { name: `Forget ${SAVED_TV.name}` }).click();
+    await page.getByRole('button', { name: 'Forget device' }).click();
+
+    await expect(page.getByText(SAVED_TV.name)).toBeHidden();
+    await expect(page.getByText(SAVED_COMPUTER.name)).toBeVisible();
+  });
+
+  test('removes all devices, also after a restart', async ({ page, phone }) => {
+    await openSettings(page, phone, { devices });
+
+    await page.getByRole('button', { name: 'Forget all devices' }).click();
+    await page.getByRole('button', { name: 'Forget 2 devices' }).click();
+    await phone.restart();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+
+    await expect(page.getByText('No saved devices')).toBeVisible();
+  });
+
+  test('disconnects the connected device', async ({ page, phone }) => {
+    await phone.open();
+    await phone.connectToTv();
+    await phone.pressBack();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+
+    await page.getByRole('button', { name: 'Forget Living Room TV' }).click();
+    await page.getByRole('button', { name: 'Forget device' }).click();
+    await page.getByRole('tab', { name: 'Play' }).click();
+
+    await expect(page.getByRole('button', { name: 'Connect', exact: true })).toBeVisible();
+  });
+
+  test("links to the system's pairing list", async ({ page, phone }) => {
+    await openSettings(page, phone);
+
+    await page.getByRole('link', { name: 'Bluetooth settings' }).click();
+
+    expect(await page.evaluate(() => window.simulator.bluetooth.openedScreens)).toEqual(['bluetoothSettings']);
+  });
+});
+
+test("shows the app's version", async ({ page, phone }) => {
+  await openSettings(page, phone);
+
+  await expect(page.getByText(`Version ${appConfig.expo.version}`)).toBeVisible();
+});
+
+test("shows the font's license text", async ({ page, phone }) => {
+  await openSettings(page, phone);
+
+  await page.getByRole('button', { name: 'Open-source licences' }).click();
+  await page.getByRole('button', { name: 'Read the SIL Open Font License' }).click();
+
+  await expect(page.getByText('PERMISSION & CONDITIONS')).toBeVisible();
+});
