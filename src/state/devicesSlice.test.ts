@@ -40,5 +40,7 @@ test('shows an error when a device cannot be stored', () => {
 
   store.dispatch(saveConnectedDevice(SAVED_TV));
 
-  expect(services.shownToasts).toContain("Couldn't remember this device. Free up some storage and try again.");
+  expect(services.shownToasts).toContain(
+    "Couldn't remember this device. Free up some storage and try again.",
+  );
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createStoreFixture } from '../../test/fixtures/createStoreFixture';
 import { layoutArbitrary } from '../../test/fixtures/layoutArbitrary';
@@ -17,7 +17,8 @@ test('export then import on another phone is lossless', async () => {
     minLength: 1,
     maxLength: 4,
     comparator: (first, second) =>
-      first.id === second.id || first.name.normalize().toLowerCase() === second.name.normalize().toLowerCase(),
+      first.id === second.id ||
+      first.name.normalize().toLowerCase() === second.name.normalize().toLowerCase(),
   });
 
   await fc.assert(
@@ -58,16 +59,25 @@ test('counts the renamed layouts', async () => {
 
 test('keeps both layouts of a file that share an ID', async () => {
   const { store, services, loadStateAfterRestart } = createStoreFixture();
-  services.files.queuePickedFile('layouts.json', createLayoutFileText([fighter, { ...racer, id: fighter.id }]));
+  services.files.queuePickedFile(
+    'layouts.json',
+    createLayoutFileText([fighter, { ...racer, id: fighter.id }]),
+  );
 
   await store.dispatch(importLayouts());
 
-  expect(selectCustomLayouts(loadStateAfterRestart())).toMatchObject([{ name: 'Fighter' }, { name: 'Racer' }]);
+  expect(selectCustomLayouts(loadStateAfterRestart())).toMatchObject([
+    { name: 'Fighter' },
+    { name: 'Racer' },
+  ]);
 });
 
 test("gives a new ID to a layout that has a preset's ID", async () => {
   const { store, services } = createStoreFixture();
-  services.files.queuePickedFile('layouts.json', createLayoutFileText([{ ...fighter, id: CLASSIC_LAYOUT_ID }]));
+  services.files.queuePickedFile(
+    'layouts.json',
+    createLayoutFileText([{ ...fighter, id: CLASSIC_LAYOUT_ID }]),
+  );
 
   await store.dispatch(importLayouts());
 

@@ -8,7 +8,11 @@ test('keeps changed settings across a restart', () => {
 
   store.dispatch(changeSettings({ hapticsOn: false, stickDeadZone: 0 }));
 
-  expect(loadStateAfterRestart().settings).toEqual({ ...DEFAULT_SETTINGS, hapticsOn: false, stickDeadZone: 0 });
+  expect(loadStateAfterRestart().settings).toEqual({
+    ...DEFAULT_SETTINGS,
+    hapticsOn: false,
+    stickDeadZone: 0,
+  });
 });
 
 test('applies a setting that cannot be stored', () => {

@@ -50,7 +50,10 @@ describe('parseLayoutFile', () => {
     [{ label: 'Nine long' }, 'Shorten the label to 8 characters.'],
   ])('names the layout and the control for the element fields %j', (fields, expectedCause) => {
     const [select, start, stick] = fighter.elements;
-    const invalidLayout = { ...createCustomLayout('Racer'), elements: [select, start, { ...stick, ...fields }] };
+    const invalidLayout = {
+      ...createCustomLayout('Racer'),
+      elements: [select, start, { ...stick, ...fields }],
+    };
 
     expect(parseText(createLayoutFileText([fighter, invalidLayout]))).toEqual({
       failureMessage: `Layout 2 ("Racer"), control 3: ${expectedCause}`,

@@ -12,7 +12,11 @@ const EMPTY_STATE_TEXT = 'No custom layouts yet — create one.';
 const fighter = createCustomLayout('Fighter');
 const racer = createCustomLayout('Racer');
 
-async function openLayoutsTab(page: Page, phone: Phone, records?: Parameters<Phone['open']>[0]): Promise<void> {
+async function openLayoutsTab(
+  page: Page,
+  phone: Phone,
+  records?: Parameters<Phone['open']>[0],
+): Promise<void> {
   await phone.open(records);
   await page.getByRole('tab', { name: 'Layouts' }).click();
 }
@@ -81,7 +85,9 @@ test("refuses another layout's name", async ({ page, phone }) => {
 
   await renameLayout(page, 'Fighter', 'racer');
 
-  await expect(page.getByRole('alert')).toHaveText('You already have a layout with this name. Choose another.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'You already have a layout with this name. Choose another.',
+  );
 });
 
 test('keeps the typed name when the write fails', async ({ page, phone }) => {

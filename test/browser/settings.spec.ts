@@ -36,7 +36,8 @@ test('keeps every setting across a restart', async ({ page, phone, touchScreen }
   await page.getByRole('radio', { name: 'Heavy' }).click();
   await page.getByRole('switch', { name: 'Haptics' }).click();
   await page.getByRole('switch', { name: 'Keep screen on' }).click();
-  for (const label of Object.keys(maximumsByLabel)) await dragSliderToMaximum(getSlider(page, label), touchScreen);
+  for (const label of Object.keys(maximumsByLabel))
+    await dragSliderToMaximum(getSlider(page, label), touchScreen);
 
   await phone.restart();
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -192,7 +193,9 @@ test.describe('forgetting devices', () => {
 
     await page.getByRole('link', { name: 'Bluetooth settings' }).click();
 
-    expect(await page.evaluate(() => window.simulator.bluetooth.openedScreens)).toEqual(['bluetoothSettings']);
+    expect(await page.evaluate(() => window.simulator.bluetooth.openedScreens)).toEqual([
+      'bluetoothSettings',
+    ]);
   });
 });
 

@@ -1,6 +1,11 @@
 import { PRESETS } from '../../src/model/presets';
 import { expect, test } from '../browser/support';
-import { chooseLayoutOption, getLayoutCard, importFile, openLayoutOptions } from '../browser/support/layoutsTab';
+import {
+  chooseLayoutOption,
+  getLayoutCard,
+  importFile,
+  openLayoutOptions,
+} from '../browser/support/layoutsTab';
 import { createCustomLayout, createFullLayouts, createLayoutFileText } from '../fixtures/layouts';
 
 const LONG_NAME = 'Saturday night fighting league';
@@ -52,7 +57,10 @@ test('import', async ({ page, phone, captureScreenshot }) => {
   await page.getByRole('button', { name: 'Create a layout' }).scrollIntoViewIfNeeded();
   await captureScreenshot('layouts-unreadable');
 
-  await importFile(page, createLayoutFileText([{ ...fighter, elements: [{ ...fighter.elements[0], w: 0.01 }] }]));
+  await importFile(
+    page,
+    createLayoutFileText([{ ...fighter, elements: [{ ...fighter.elements[0], w: 0.01 }] }]),
+  );
   await page.getByRole('dialog').waitFor();
   await captureScreenshot('layouts-import-failed');
 

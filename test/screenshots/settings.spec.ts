@@ -4,7 +4,9 @@ import { test } from '../browser/support';
 import { SAVED_COMPUTER, SAVED_TV } from '../fixtures/devices';
 
 async function scrollToSection(page: Page, title: string): Promise<void> {
-  await page.getByRole('heading', { name: title, exact: true }).evaluate((heading) => heading.scrollIntoView());
+  await page
+    .getByRole('heading', { name: title, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
 }
 
 test('default settings', async ({ page, phone, captureScreenshot }) => {
@@ -46,7 +48,11 @@ test('previews in use', async ({ page, phone, touchScreen, captureScreenshot }) 
 });
 
 test('saved devices', async ({ page, phone, captureScreenshot }) => {
-  const longNamedTv = { ...SAVED_TV, id: '02:00:00:00:01:00', name: '客厅的电视 Samsung Q80 Series (65) upstairs' };
+  const longNamedTv = {
+    ...SAVED_TV,
+    id: '02:00:00:00:01:00',
+    name: '客厅的电视 Samsung Q80 Series (65) upstairs',
+  };
   await phone.open({ devices: [SAVED_TV, longNamedTv, SAVED_COMPUTER] });
   await page.getByRole('tab', { name: 'Settings' }).click();
   await scrollToSection(page, 'Devices');

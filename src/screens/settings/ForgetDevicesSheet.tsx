@@ -35,7 +35,9 @@ export function ForgetDevicesSheet({ devices, onClose }: ForgetDevicesSheetProps
     <Sheet title={singleDevice ? `Forget “${singleDevice.name}”?` : 'Forget all devices?'} onClose={onClose}>
       <Confirmation
         message={
-          includesActiveDevice && status === 'connected' ? `This disconnects you. ${PAIRING_NOTE}` : PAIRING_NOTE
+          includesActiveDevice && status === 'connected'
+            ? `This disconnects you. ${PAIRING_NOTE}`
+            : PAIRING_NOTE
         }
         confirmLabel={singleDevice ? 'Forget device' : `Forget ${devices.length} devices`}
         onConfirm={forgetDevices}

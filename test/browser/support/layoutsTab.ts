@@ -18,5 +18,9 @@ export async function importFile(page: Page, content: string | Buffer): Promise<
   const fileChooserPromise = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Import', exact: true }).click();
   const fileChooser = await fileChooserPromise;
-  await fileChooser.setFiles({ name: 'layouts.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+  await fileChooser.setFiles({
+    name: 'layouts.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(content),
+  });
 }

@@ -61,7 +61,10 @@ export function ControlPreview({
   const scheduler = useMemo(() => ({ ...DISCARDING_SCHEDULER, ...outputListeners }), [outputListeners]);
 
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={[styles.frame, { height }]}>
+    <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.frame, { height }]}
+    >
       {isFocused && width > 0 && (
         <ControlSurface
           ref={surfaceRef}
