@@ -193,7 +193,7 @@ test.describe('forgetting devices', () => {
 
     await page.getByRole('link', { name: 'Bluetooth settings' }).click();
 
-    expect(await page.evaluate(() => window.simulator.bluetooth.openedScreens)).toEqual([
+    expect(await page.evaluate(() => window.simulator.bluetooth.openedSystemScreens)).toEqual([
       'bluetoothSettings',
     ]);
   });
