@@ -24,6 +24,7 @@ export type Simulator = Pick<
   setTiltAngle(degrees: number): void;
   /** The side to which the display turns on a landscape screen that has not locked one. */
   setLandscapeSide(side: LandscapeSide): void;
+  getLandscapeSide(): LandscapeSide;
   /** System Back. On the first screen it moves the app to the background. */
   pressBack(): void;
   /** Advances the native timers and the fakes. JavaScript timers and animations keep their own time. */

@@ -83,6 +83,7 @@ export function createSimulator(
       landscapeSide = side;
       rotateDisplay();
     },
+    getLandscapeSide: () => landscapeSide,
     pressBack() {
       if (activity.pressBack()) return;
       if (navigationRef.canGoBack()) navigationRef.goBack();
