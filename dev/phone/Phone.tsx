@@ -7,7 +7,6 @@ import type { StackRoutes } from '../../src/navigation/routes';
 import { colors, fontFamilies, radii } from '../../src/ui/theme';
 
 import { createSimulator } from './createSimulator';
-import { enablePointerPinning } from './enablePointerPinning';
 
 const TOAST_STYLE: CSSProperties = {
   justifyContent: 'center',
@@ -23,7 +22,6 @@ const TOAST_STYLE: CSSProperties = {
 const navigationRef = createNavigationContainerRef<StackRoutes>();
 const { services, simulator } = createSimulator(navigationRef, window.top?.simulatorOptions);
 window.simulator = simulator;
-enablePointerPinning();
 
 export function Phone(): ReactElement {
   return (

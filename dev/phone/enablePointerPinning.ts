@@ -27,7 +27,9 @@ class PinnedPointer extends HTMLElement {
 
   private dispatchPointerEvent(type: string): void {
     const { pointerId, position } = this;
-    this.dispatchEvent(new PointerEvent(type, { ...position, pointerId, pointerType: 'touch', bubbles: true }));
+    this.dispatchEvent(
+      new PointerEvent(type, { ...position, pointerId, pointerType: 'touch', bubbles: true }),
+    );
   }
 }
 

@@ -6,7 +6,9 @@
   background: var(--background);
   color: var(--text);
   color-scheme: dark;
-  font: 13px/18px var(--medium), sans-serif;
+  font:
+    13px/18px var(--medium),
+    sans-serif;
 }
 
 .header,
@@ -25,7 +27,9 @@
 
 .header h1 {
   margin: 0;
-  font: 22px/30px var(--extraBold), sans-serif;
+  font:
+    22px/30px var(--extraBold),
+    sans-serif;
   letter-spacing: -0.3px;
 }
 
@@ -45,11 +49,19 @@
   grid-template-areas: 'phone tv' 'panel panel';
 }
 
-.phoneColumn {
+.phoneArea {
   display: grid;
   grid-area: phone;
   justify-items: center;
   gap: 12px;
+}
+
+.tvArea {
+  grid-area: tv;
+}
+
+.panelArea {
+  grid-area: panel;
 }
 
 @media (width < 1000px) {

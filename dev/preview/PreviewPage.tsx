@@ -21,7 +21,9 @@ export function PreviewPage(): ReactElement {
   useFonts(FONT_ASSETS);
   const [iframe, setIframe] = useState<HTMLIFrameElement | null>(null);
   const simulator = usePolledValue(() => iframe?.contentWindow?.simulator);
-  const isLandscape = usePolledValue(() => Math.abs(simulator?.motionSensors.getState().displayRotationDeg ?? 0) === 90);
+  const isLandscape = usePolledValue(
+    () => Math.abs(simulator?.motionSensors.getState().displayRotationDeg ?? 0) === 90,
+  );
 
   useEffect(() => {
     if (simulator) window.simulator = simulator;
@@ -40,12 +42,14 @@ export function PreviewPage(): ReactElement {
         <p>The real app on a simulated phone. The TV shows what it decodes from the HID reports.</p>
       </header>
       <main className={styles.stage} data-landscape={isLandscape}>
-        <section className={styles.phoneColumn} aria-label="Phone">
+        <section className={styles.phoneArea} aria-label="Phone">
           <PhoneFrame iframeRef={setIframe} simulator={simulator} isLandscape={isLandscape} />
           {simulator && <PhoneControls simulator={simulator} isLandscape={isLandscape} />}
         </section>
-        {simulator && <Tv simulator={simulator} />}
-        {simulator && <SimulatorPanel simulator={simulator} onRestart={restartApp} />}
+        <div className={styles.tvArea}>{simulator && <Tv simulator={simulator} />}</div>
+        <div className={styles.panelArea}>
+          {simulator && <SimulatorPanel simulator={simulator} onRestart={restartApp} />}
+        </div>
       </main>
     </div>
   );

@@ -35,7 +35,10 @@ export function AppGroup({ simulator, onRestart }: AppGroupProps): ReactElement 
           onChange={(isOn) => Object.assign(keyValueStore, { failsWrites: isOn })}
         />
         <ActionRow>
-          <Action label={`Skip ${SKIPPED_SECONDS} s`} onClick={() => simulator.skipTimeMs(SKIPPED_SECONDS * 1000)} />
+          <Action
+            label={`Skip ${SKIPPED_SECONDS} s`}
+            onClick={() => simulator.skipTimeMs(SKIPPED_SECONDS * 1000)}
+          />
           <Action label="Lose focus" onClick={activity.loseFocus} />
           <Action label="Swipe app away" onClick={removeTask} />
         </ActionRow>

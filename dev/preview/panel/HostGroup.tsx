@@ -43,7 +43,9 @@ export function HostGroup({ bluetooth }: { bluetooth: FakeBluetooth }): ReactEle
     <Group title="Nearby device">
       <Select
         label="Device"
-        labelsByValue={Object.fromEntries(hosts.map((option) => [option.address, option.name ?? option.address]))}
+        labelsByValue={Object.fromEntries(
+          hosts.map((option) => [option.address, option.name ?? option.address]),
+        )}
         value={address}
         onChange={setSelectedAddress}
       />

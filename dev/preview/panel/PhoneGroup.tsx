@@ -59,7 +59,9 @@ export function PhoneGroup({ bluetooth, onRestart }: PhoneGroupProps): ReactElem
         value={phone.permission}
         // Android ends the app's process when a permission is revoked.
         onChange={(permission) =>
-          permission === 'granted' ? bluetooth.updatePhone({ permission }) : onRestart({ phone: { permission } })
+          permission === 'granted'
+            ? bluetooth.updatePhone({ permission })
+            : onRestart({ phone: { permission } })
         }
       />
       <Select

@@ -44,7 +44,11 @@ export function Select<Value extends string>({
   return (
     <label className={styles.row}>
       {label}
-      <select className={styles.select} value={value} onChange={({ target }) => onChange(target.value as Value)}>
+      <select
+        className={styles.select}
+        value={value}
+        onChange={({ target }) => onChange(target.value as Value)}
+      >
         {Object.entries<string>(labelsByValue).map(([optionValue, optionLabel]) => (
           <option key={optionValue} value={optionValue}>
             {optionLabel}

@@ -1,5 +1,4 @@
 .panel {
-  grid-area: panel;
   columns: 270px;
   column-gap: 16px;
 }
@@ -14,7 +13,9 @@
 
 .group h2 {
   margin: 0 0 4px;
-  font: 15px/22px var(--extraBold), sans-serif;
+  font:
+    15px/22px var(--extraBold),
+    sans-serif;
 }
 
 .row {
@@ -59,7 +60,9 @@
   border: 0;
   background: var(--raisedSurface);
   color: var(--text);
-  font: 13px/18px var(--semiBold), sans-serif;
+  font:
+    13px/18px var(--semiBold),
+    sans-serif;
   cursor: pointer;
 }
 

@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { MAX_AXIS_VALUE, MAX_TRIGGER_VALUE, type GamepadButton } from '../../../modules/hid-device/src';
-import { colors } from '../../../src/ui/theme';
+import { colors, controlColors } from '../../../src/ui/theme';
 import { HAT_DIRECTIONS, type HatDirection, type TvState } from '../../tv/tvState';
 
 import { Indicator } from './Indicator';
 import styles from './Tv.module.css';
 
-type ButtonPlacement = { button: GamepadButton; x: number; y: number; width: number; height: number; color?: string };
+type ButtonPlacement = {
+  button: GamepadButton;
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  color?: string;
+};
 
 const FACE_BUTTON = { width: 46, height: 46 };
 const BUMPER = { y: 36, width: 80, height: 32 };
@@ -19,10 +26,10 @@ const BUTTON_PLACEMENTS: ButtonPlacement[] = [
   { button: 'RB', x: 424, ...BUMPER },
   { button: 'SELECT', x: 272, ...MENU_BUTTON },
   { button: 'START', x: 368, ...MENU_BUTTON },
-  { button: 'Y', x: 540, y: 102, ...FACE_BUTTON, color: colors.buttonY },
-  { button: 'X', x: 496, y: 146, ...FACE_BUTTON, color: colors.buttonX },
-  { button: 'B', x: 584, y: 146, ...FACE_BUTTON, color: colors.buttonB },
-  { button: 'A', x: 540, y: 190, ...FACE_BUTTON, color: colors.buttonA },
+  { button: 'Y', x: 540, y: 102, ...FACE_BUTTON, color: controlColors.faceButtons.Y },
+  { button: 'X', x: 496, y: 146, ...FACE_BUTTON, color: controlColors.faceButtons.X },
+  { button: 'B', x: 584, y: 146, ...FACE_BUTTON, color: controlColors.faceButtons.B },
+  { button: 'A', x: 540, y: 190, ...FACE_BUTTON, color: controlColors.faceButtons.A },
   ...EXTRA_BUTTONS.map((button, index) => ({ button, x: 170 + index * 60, y: 310, width: 52, height: 26 })),
 ];
 
@@ -64,7 +71,13 @@ function Trigger({ x, label, value }: { x: number; label: string; value: number 
         {label} {value}
       </text>
       <rect className={styles.track} y={22} width={TRIGGER_WIDTH} height={10} rx={5} />
-      <rect fill={colors.accent} y={22} width={(value / MAX_TRIGGER_VALUE) * TRIGGER_WIDTH} height={10} rx={5} />
+      <rect
+        fill={colors.accent}
+        y={22}
+        width={(value / MAX_TRIGGER_VALUE) * TRIGGER_WIDTH}
+        height={10}
+        rx={5}
+      />
     </g>
   );
 }

@@ -1,7 +1,6 @@
 .tv {
-  grid-area: tv;
-  justify-self: center;
   width: min(100%, 88vh);
+  margin-inline: auto;
 }
 
 .screen {
@@ -12,7 +11,9 @@
   box-shadow: 0 0 0 2px var(--divider);
   color: var(--accent);
   fill: var(--text);
-  font: 17px var(--semiBold), sans-serif;
+  font:
+    17px var(--semiBold),
+    sans-serif;
   font-variant-numeric: tabular-nums;
   user-select: none;
 }
@@ -30,7 +31,9 @@
 }
 
 .title {
-  font: 28px var(--extraBold), sans-serif;
+  font:
+    28px var(--extraBold),
+    sans-serif;
 }
 
 .connection,

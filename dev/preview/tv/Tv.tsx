@@ -56,7 +56,9 @@ export function Tv({ simulator }: { simulator: Simulator }): ReactElement {
           <RemoteKeysTester state={tvState} />
         </g>
         <text className={styles.bytes} x={32} y={506} data-testid="tv-last-report">
-          {lastReport ? `ID ${lastReport.reportId}: ${formatBytes(lastReport.payloadBytes)}` : 'No report yet'}
+          {lastReport
+            ? `ID ${lastReport.reportId}: ${formatBytes(lastReport.payloadBytes)}`
+            : 'No report yet'}
         </text>
         <text className={styles.reportCount} x={928} y={506}>
           Reports: {reportCount}
