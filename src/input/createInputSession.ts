@@ -65,7 +65,7 @@ function isSameFeedback(first: ControlFeedback, second: ControlFeedback): boolea
 export function createInputSession(options: InputSessionOptions): InputSession {
   const { controls, screenBounds, settings, scheduler, clock, playHaptic, showFeedback } = options;
   const turboControlIndices = controls.flatMap(({ element }, controlIndex) =>
-    element.mode === 'turbo' ? [controlIndex] : [],
+    element.type === 'button' && element.mode === 'turbo' ? [controlIndex] : [],
   );
   const turboPhase = createTurboPhase(clock, sendState);
   const shownFeedbacks: ControlFeedback[] = [];

@@ -46,7 +46,8 @@ export type ReportScheduler = {
 type ScheduledChannel = {
   channel: ReportChannel;
   retransmissions: RetransmissionSchedule;
-  /** `Infinity` without an unsent analog change. */
+  // Each is `Infinity` without an unsent change of its kind.
+  digitalDueTimeMs: number;
   analogDueTimeMs: number;
 };
 
@@ -60,19 +61,22 @@ export function createReportScheduler(sender: ReportSender, clock: Clock): Repor
     sender.sendRemoteKeys({ collection: 'consumer', keys }),
   );
 
-  /** The least recent sender is first, so that report types of equal priority alternate. */
+  /** The least recent sender is first, so that the report types alternate. */
   const entries: ScheduledChannel[] = [gamepad, mouse, keyboard, consumer].map((channel) => ({
     channel,
     retransmissions: createRetransmissionSchedule(),
+    digitalDueTimeMs: Infinity,
     analogDueTimeMs: Infinity,
   }));
   let intervalEndTimeMs = -Infinity;
   let timer: Subscription | null = null;
   let timerDueTimeMs = Infinity;
 
-  function updateAnalogDueTimes(timeMs: number): void {
+  function updateDueTimes(timeMs: number): void {
     for (const entry of entries) {
-      entry.analogDueTimeMs = entry.channel.hasAnalogChange()
+      const { channel } = entry;
+      entry.digitalDueTimeMs = Math.max(channel.getDigitalReadyTimeMs(), Math.min(entry.digitalDueTimeMs, timeMs));
+      entry.analogDueTimeMs = channel.hasAnalogChange()
         ? Math.min(entry.analogDueTimeMs, timeMs + ANALOG_DELAY_MS)
         : Infinity;
     }
@@ -82,18 +86,27 @@ export function createReportScheduler(sender: ReportSender, clock: Clock): Repor
   function getNextReportTimeMs(): number {
     let changeTimeMs = Infinity;
     let retransmissionTimeMs = Infinity;
-    for (const { channel, retransmissions, analogDueTimeMs } of entries) {
-      changeTimeMs = Math.min(changeTimeMs, channel.getDigitalDueTimeMs(), analogDueTimeMs);
+    for (const { digitalDueTimeMs, analogDueTimeMs, retransmissions } of entries) {
+      changeTimeMs = Math.min(changeTimeMs, digitalDueTimeMs, analogDueTimeMs);
       retransmissionTimeMs = Math.min(retransmissionTimeMs, retransmissions.getDueTimeMs());
     }
     return Math.max(intervalEndTimeMs, changeTimeMs < Infinity ? changeTimeMs : retransmissionTimeMs);
+  }
+
+  /** The channel whose press or release has waited longest. */
+  function findDigitalEntry(timeMs: number): ScheduledChannel | undefined {
+    const oldestEntry = entries.reduce((oldest, entry) =>
+      entry.digitalDueTimeMs < oldest.digitalDueTimeMs ? entry : oldest,
+    );
+    return oldestEntry.digitalDueTimeMs <= timeMs ? oldestEntry : undefined;
   }
 
   function sendChanges(entry: ScheduledChannel, timeMs: number): void {
     const isRelease = entry.channel.sendChanges(timeMs);
     if (isRelease) entry.retransmissions.recordRelease(timeMs);
     else entry.retransmissions.recordNewerReport(timeMs);
-    if (!entry.channel.hasAnalogChange()) entry.analogDueTimeMs = Infinity;
+    entry.digitalDueTimeMs = Infinity;
+    updateDueTimes(timeMs);
     entries.splice(entries.indexOf(entry), 1);
     entries.push(entry);
   }
@@ -106,15 +119,15 @@ export function createReportScheduler(sender: ReportSender, clock: Clock): Repor
 
   function sendNextReport(timeMs: number): void {
     const changedEntry =
-      entries.find(({ channel }) => channel.getDigitalDueTimeMs() <= timeMs) ??
-      entries.find(({ analogDueTimeMs }) => analogDueTimeMs <= timeMs);
+      findDigitalEntry(timeMs) ?? entries.find(({ analogDueTimeMs }) => analogDueTimeMs <= timeMs);
     if (changedEntry) sendChanges(changedEntry, timeMs);
     else sendRetransmission(timeMs);
     // The clock is read again so that a slow send cannot shorten the interval.
     intervalEndTimeMs = clock.getTimeMs() + REPORT_INTERVAL_MS;
   }
 
-  function setTimer(dueTimeMs: number): void {
+  function updateTimer(): void {
+    const dueTimeMs = getNextReportTimeMs();
     if (dueTimeMs === timerDueTimeMs) return;
     timer?.remove();
     timerDueTimeMs = dueTimeMs;
@@ -125,51 +138,57 @@ export function createReportScheduler(sender: ReportSender, clock: Clock): Repor
   function handleTimer(): void {
     timer = null;
     timerDueTimeMs = Infinity;
-    scheduleReports();
+    const timeMs = clock.getTimeMs();
+    if (getNextReportTimeMs() <= timeMs) sendNextReport(timeMs);
+    updateTimer();
   }
 
-  function scheduleReports(): void {
+  /**
+   * Leaves an overdue analog change to the timer: the caller may be about to set a press of another report
+   * type, which would then wait a whole interval.
+   */
+  function handleChange(): void {
     const timeMs = clock.getTimeMs();
-    updateAnalogDueTimes(timeMs);
-    if (getNextReportTimeMs() <= timeMs) sendNextReport(timeMs);
-    setTimer(getNextReportTimeMs());
+    updateDueTimes(timeMs);
+    if (intervalEndTimeMs <= timeMs && findDigitalEntry(timeMs)) sendNextReport(timeMs);
+    updateTimer();
   }
 
   return {
     setGamepadState(state) {
       gamepad.setState(state);
-      scheduleReports();
+      handleChange();
     },
     setMouseButtons(buttons) {
       mouse.setButtons(buttons);
-      scheduleReports();
+      handleChange();
     },
     clickMouseButton(buttonMask) {
       mouse.clickButton(buttonMask);
-      scheduleReports();
+      handleChange();
     },
     moveMouse(movement) {
       mouse.addMovement(movement);
-      scheduleReports();
+      handleChange();
     },
     setRemoteKeys(keys) {
       keyboard.setKeys(keys);
       consumer.setKeys(keys);
-      scheduleReports();
+      handleChange();
     },
     releaseAll() {
       gamepad.setState(NEUTRAL_GAMEPAD);
       mouse.setButtons(0);
       keyboard.setKeys([]);
       consumer.setKeys([]);
-      scheduleReports();
+      handleChange();
     },
     reset() {
       for (const { channel, retransmissions } of entries) {
         channel.reset();
         retransmissions.reset();
       }
-      scheduleReports();
+      handleChange();
     },
   };
 }

@@ -13,7 +13,7 @@ const RIGHT_TRIGGER_MASK = 1 << 21;
 
 export type GamepadChannel = ReportChannel & { setState(state: Readonly<GamepadReport>): void };
 
-function getDigitalMask({ buttons, hat, lt, rt }: GamepadReport): number {
+export function getDigitalMask({ buttons, hat, lt, rt }: GamepadReport): number {
   return (
     buttons |
     (convertHatToDirectionMask(hat) << DIRECTIONS_SHIFT) |
@@ -56,7 +56,7 @@ export function createGamepadChannel(sender: ReportSender): GamepadChannel {
       if (state.rt > 0) pressedRightTriggerValue = state.rt;
       queue.enqueue(getDigitalMask(state));
     },
-    getDigitalDueTimeMs: () => (queue.isEmpty() ? Infinity : 0),
+    getDigitalReadyTimeMs: () => (queue.isEmpty() ? Infinity : 0),
     hasAnalogChange: () =>
       latestState.lx !== sentReport.lx ||
       latestState.ly !== sentReport.ly ||

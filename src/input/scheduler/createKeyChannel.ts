@@ -26,7 +26,7 @@ export function createKeyChannel<Key extends RemoteKey>(
         keys.reduce((mask, key, keyIndex) => (heldKeys.includes(key) ? mask | (1 << keyIndex) : mask), 0),
       );
     },
-    getDigitalDueTimeMs: () => (queue.isEmpty() ? Infinity : 0),
+    getDigitalReadyTimeMs: () => (queue.isEmpty() ? Infinity : 0),
     hasAnalogChange: () => false,
     sendChanges() {
       const isRelease = queue.advance();

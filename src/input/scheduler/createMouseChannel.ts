@@ -39,7 +39,7 @@ export function createMouseChannel(sender: ReportSender): MouseChannel {
   let heldButtons = 0;
   let clickEndTimeMs = 0;
 
-  function getDigitalDueTimeMs(): number {
+  function getDigitalReadyTimeMs(): number {
     return queue.isEmpty() ? Infinity : clickEndTimeMs;
   }
 
@@ -64,13 +64,13 @@ export function createMouseChannel(sender: ReportSender): MouseChannel {
       backlog.dy = clampBacklog(backlog.dy + dy);
       backlog.wheel = clampBacklog(backlog.wheel + wheel);
     },
-    getDigitalDueTimeMs,
+    getDigitalReadyTimeMs,
     hasAnalogChange: () =>
       getReportCount(backlog.dx) !== 0 ||
       getReportCount(backlog.dy) !== 0 ||
       getReportCount(backlog.wheel) !== 0,
     sendChanges(timeMs) {
-      const isRelease = getDigitalDueTimeMs() <= timeMs ? advanceQueue(timeMs) : false;
+      const isRelease = getDigitalReadyTimeMs() <= timeMs ? advanceQueue(timeMs) : false;
       const dx = getReportCount(backlog.dx);
       const dy = getReportCount(backlog.dy);
       const wheel = getReportCount(backlog.wheel);
