@@ -1,5 +1,15 @@
 import type { PlacedControl } from '../model/geometry';
-import { getDistanceToShape, getGap, isCircle, type Point, type Shape } from '../model/shapes';
+import {
+  getCenter,
+  getDistanceToShape,
+  getGap,
+  isCircle,
+  type Point,
+  type Rect,
+  type Shape,
+} from '../model/shapes';
+
+import { getDistance } from './pointer';
 
 /** How far a hit area extends beyond the drawing. */
 export const HIT_MARGIN_DP = 12;
@@ -10,17 +20,22 @@ const MIN_CHORD_WIDTH_DP = 16;
 const MAX_CHORD_DETOUR_DP = 12;
 /** A button counts as this much nearer to the pointer that presses it, so that jitter cannot repeat a press. */
 const HYSTERESIS_DP = 4;
+/** The surface is divided into square cells, so that a touch is tested only against the controls near it. */
+const CELL_SIZE_DP = 32;
+const MAX_CELL_COLUMN_COUNT = 4096;
 
 /** Returns the indices of the controls that a pointer touches: none, one, or the two buttons of a chord. */
 export type HitTester = (position: Point, pressedIndices: readonly number[]) => number[];
 
-type HitArea = { controlIndex: number; shape: Shape; margin: number; isRoundButton: boolean };
+type HitArea = { controlIndex: number; shape: Shape; center: Point; margin: number; isRoundButton: boolean };
 type ChordZone = { first: HitArea; second: HitArea; gap: number; width: number };
+type Cell = { areasFromTop: HitArea[]; chordZones: ChordZone[] };
 
 function createHitArea({ element, shape }: PlacedControl, controlIndex: number): HitArea {
   return {
     controlIndex,
     shape,
+    center: getCenter(shape),
     margin: Math.max(HIT_MARGIN_DP, (MIN_HIT_SIZE_DP - Math.min(shape.width, shape.height)) / 2),
     isRoundButton: element.type === 'button' && isCircle(shape),
   };
@@ -54,23 +69,15 @@ function findChordZones(areas: readonly HitArea[]): ChordZone[] {
 }
 
 function getEffectiveDistance(area: HitArea, position: Point, pressedIndices: readonly number[]): number {
-  const hysteresis = pressedIndices.includes(area.controlIndex) ? HYSTERESIS_DP : 0;
-  return getDistanceToShape(position, area.shape) - hysteresis;
-}
-
-/** A bounding-box test that spares most of the exact distance calculations. */
-function isNearby({ shape }: HitArea, { x, y }: Point, distance: number): boolean {
-  return (
-    x >= shape.x - distance &&
-    x <= shape.x + shape.width + distance &&
-    y >= shape.y - distance &&
-    y <= shape.y + shape.height + distance
-  );
+  const { shape, center } = area;
+  // Round buttons take most of the tests, and their distance costs a fraction of the general one.
+  const distance = area.isRoundButton
+    ? getDistance(position, center) - shape.cornerRadius
+    : getDistanceToShape(position, shape);
+  return pressedIndices.includes(area.controlIndex) ? distance - HYSTERESIS_DP : distance;
 }
 
 function isInChordZone(zone: ChordZone, position: Point, pressedIndices: readonly number[]): boolean {
-  const reach = Math.max(zone.gap, 0) + MAX_CHORD_DETOUR_DP + 2 * HYSTERESIS_DP;
-  if (!isNearby(zone.first, position, reach) || !isNearby(zone.second, position, reach)) return false;
   const firstDistance = getEffectiveDistance(zone.first, position, pressedIndices);
   const secondDistance = getEffectiveDistance(zone.second, position, pressedIndices);
   return (
@@ -88,7 +95,6 @@ function findNearestArea(
   let nearestArea: HitArea | null = null;
   let nearestDistance = Infinity;
   for (const area of areasFromTop) {
-    if (!isNearby(area, position, area.margin + HYSTERESIS_DP)) continue;
     const distance = getEffectiveDistance(area, position, pressedIndices);
     if (distance <= 0) return area;
     if (distance <= area.margin && distance < nearestDistance) {
@@ -99,21 +105,54 @@ function findNearestArea(
   return nearestArea;
 }
 
+/** Keeps the areas and zones that a position within `bounds` can be in. */
+function createCell(bounds: Rect, areas: readonly HitArea[], chordZones: readonly ChordZone[]): Cell {
+  const cellShape = { ...bounds, cornerRadius: 0 };
+  const distances = new Map(areas.map((area) => [area, getGap(cellShape, area.shape) - HYSTERESIS_DP]));
+  const getMinDistance = (area: HitArea): number => distances.get(area) ?? Infinity;
+  return {
+    areasFromTop: areas.filter((area) => getMinDistance(area) <= area.margin).reverse(),
+    chordZones: chordZones.filter(
+      ({ first, second, gap }) => getMinDistance(first) + getMinDistance(second) <= gap + MAX_CHORD_DETOUR_DP,
+    ),
+  };
+}
+
 export function createHitTester(controls: readonly PlacedControl[]): HitTester {
   const areas = controls.flatMap((control, controlIndex) =>
     control.element.type === 'tilt' ? [] : [createHitArea(control, controlIndex)],
   );
-  const areasFromTop = [...areas].reverse();
   const chordZones = findChordZones(areas);
+  const cellsByIndex = new Map<number, Cell>();
+
+  function getCell({ x, y }: Point): Cell {
+    const column = Math.floor(x / CELL_SIZE_DP);
+    const row = Math.floor(y / CELL_SIZE_DP);
+    const cellIndex = row * MAX_CELL_COLUMN_COUNT + column;
+    let cell = cellsByIndex.get(cellIndex);
+    if (!cell) {
+      const bounds = {
+        x: column * CELL_SIZE_DP,
+        y: row * CELL_SIZE_DP,
+        width: CELL_SIZE_DP,
+        height: CELL_SIZE_DP,
+      };
+      cell = createCell(bounds, areas, chordZones);
+      cellsByIndex.set(cellIndex, cell);
+    }
+    return cell;
+  }
 
   return (position, pressedIndices) => {
-    const nearestArea = findNearestArea(areasFromTop, position, pressedIndices);
-    const chordZone = chordZones.find(
-      (zone) =>
-        (nearestArea === null || nearestArea === zone.first || nearestArea === zone.second) &&
-        isInChordZone(zone, position, pressedIndices),
-    );
-    if (chordZone) return [chordZone.first.controlIndex, chordZone.second.controlIndex];
+    const cell = getCell(position);
+    const nearestArea = findNearestArea(cell.areasFromTop, position, pressedIndices);
+    for (const zone of cell.chordZones) {
+      const isOtherControlNearer =
+        nearestArea !== null && nearestArea !== zone.first && nearestArea !== zone.second;
+      if (!isOtherControlNearer && isInChordZone(zone, position, pressedIndices)) {
+        return [zone.first.controlIndex, zone.second.controlIndex];
+      }
+    }
     return nearestArea ? [nearestArea.controlIndex] : [];
   };
 }

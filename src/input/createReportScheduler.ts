@@ -75,7 +75,10 @@ export function createReportScheduler(sender: ReportSender, clock: Clock): Repor
   function updateDueTimes(timeMs: number): void {
     for (const entry of entries) {
       const { channel } = entry;
-      entry.digitalDueTimeMs = Math.max(channel.getDigitalReadyTimeMs(), Math.min(entry.digitalDueTimeMs, timeMs));
+      entry.digitalDueTimeMs = Math.max(
+        channel.getDigitalReadyTimeMs(),
+        Math.min(entry.digitalDueTimeMs, timeMs),
+      );
       entry.analogDueTimeMs = channel.hasAnalogChange()
         ? Math.min(entry.analogDueTimeMs, timeMs + ANALOG_DELAY_MS)
         : Infinity;
@@ -160,6 +163,8 @@ export function createReportScheduler(sender: ReportSender, clock: Clock): Repor
       handleChange();
     },
     setMouseButtons(buttons) {
+      // A session sets the buttons after every touch event, and they rarely differ.
+      if (buttons === mouse.getButtons()) return;
       mouse.setButtons(buttons);
       handleChange();
     },

@@ -17,7 +17,9 @@ export type Pointer = {
 };
 
 export function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
+  const deltaX = first.x - second.x;
+  const deltaY = first.y - second.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 export function createPointer(position: Point, timeMs: number): Pointer {

@@ -18,7 +18,9 @@ export type LinkedRuntime = {
 };
 
 /** Resolves when the TV is connected. `adaptServices` can replace parts of the fakes before the app starts. */
-export async function createLinkedRuntime(adaptServices?: (services: FakeServices) => void): Promise<LinkedRuntime> {
+export async function createLinkedRuntime(
+  adaptServices?: (services: FakeServices) => void,
+): Promise<LinkedRuntime> {
   const clock = createVirtualClock();
   const services = createFakeServices(clock, { hosts: [PAIRED_TV] });
   adaptServices?.(services);

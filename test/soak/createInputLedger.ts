@@ -38,7 +38,10 @@ function getHeldInputNames({ buttons, mouseButtons, hat, lt, rt }: TvState): str
 }
 
 /** Decodes reports, and counts how often each digital input goes from released to pressed. */
-function createPressCounter(): { counts: PressCounts; decodeReport(reportId: number, payload: ArrayLike<number>): void } {
+function createPressCounter(): {
+  counts: PressCounts;
+  decodeReport(reportId: number, payload: ArrayLike<number>): void;
+} {
   const decoder = createReportDecoder(HID_DESCRIPTOR);
   const counts: PressCounts = {};
   return {

@@ -81,10 +81,13 @@ export async function playActions(
       case 'touch': {
         const shape = controls[action.controlIndex % controls.length]?.shape ?? SCREEN_BOUNDS;
         const position = addOffset(shape, shape.width * action.fraction.x, shape.height * action.fraction.y);
-        return heldTouch ? liftPointer(heldTouch) : placePointer('down', { id: action.pointerId, ...position });
+        return heldTouch
+          ? liftPointer(heldTouch)
+          : placePointer('down', { id: action.pointerId, ...position });
       }
       case 'move':
-        if (heldTouch) placePointer('move', { ...heldTouch, ...addOffset(heldTouch, action.offset.x, action.offset.y) });
+        if (heldTouch)
+          placePointer('move', { ...heldTouch, ...addOffset(heldTouch, action.offset.x, action.offset.y) });
         return;
       case 'tilt':
         return session.setTiltAngle(action.angleDeg);

@@ -4,7 +4,12 @@ import { NOTHING_HELD } from '../../dev/tv/tvState';
 import { REPORT_INTERVAL_MS } from '../../src/input/createReportScheduler';
 
 import { playActions, type SoakResult } from './playActions';
-import { actionsArbitrary, actionsWithOutagesArbitrary, MAX_OUTAGE_MS, soakLayoutArbitrary } from './soakActions';
+import {
+  actionsArbitrary,
+  actionsWithOutagesArbitrary,
+  MAX_OUTAGE_MS,
+  soakLayoutArbitrary,
+} from './soakActions';
 
 const PARAMETERS = {
   seed: Number(process.env.SOAK_SEED ?? 1),
@@ -41,7 +46,9 @@ test('the TV ends with nothing held', () =>
 
 test('no two reports are closer than 8 ms', () =>
   assertAfterRandomPlay(({ bluetooth: { reports } }) => {
-    const intervalsMs = reports.map(({ timeMs }, index) => timeMs - (reports[index - 1]?.timeMs ?? -Infinity));
+    const intervalsMs = reports.map(
+      ({ timeMs }, index) => timeMs - (reports[index - 1]?.timeMs ?? -Infinity),
+    );
     expect(Math.min(...intervalsMs)).toBeGreaterThanOrEqual(REPORT_INTERVAL_MS);
   }));
 

@@ -12,7 +12,7 @@ export type SoakLayout = { elements: readonly LayoutElement[]; buttonScale: numb
 
 export type SoakAction = { delayMs: number } & (
   | /** Lifts the pointer if it is down, and otherwise puts it on or near a control. `fraction` spans its bounds. */
-  { type: 'touch'; pointerId: number; controlIndex: number; fraction: Point }
+    { type: 'touch'; pointerId: number; controlIndex: number; fraction: Point }
   | { type: 'move'; pointerId: number; offset: Point }
   | { type: 'tilt'; angleDeg: number }
   | { type: 'switchLayout'; layout: SoakLayout }
@@ -21,7 +21,9 @@ export type SoakAction = { delayMs: number } & (
 );
 
 function createPointArbitrary(min: number, max: number): fc.Arbitrary<Point> {
-  const coordinate = fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100);
+  const coordinate = fc
+    .integer({ min: Math.round(min * 100), max: Math.round(max * 100) })
+    .map((hundredths) => hundredths / 100);
   return fc.record({ x: coordinate, y: coordinate });
 }
 
@@ -45,10 +47,18 @@ function createWeightedAction<Type extends SoakAction['type'], Properties>(
 }
 
 const PLAY_ACTIONS = [
-  createWeightedAction(60, 'touch', { pointerId, controlIndex: fc.nat(23), fraction: createPointArbitrary(-0.1, 1.1) }),
+  createWeightedAction(60, 'touch', {
+    pointerId,
+    controlIndex: fc.nat(23),
+    fraction: createPointArbitrary(-0.1, 1.1),
+  }),
   createWeightedAction(60, 'move', {
     pointerId,
-    offset: fc.oneof(createPointArbitrary(-3, 3), createPointArbitrary(-40, 40), createPointArbitrary(-400, 400)),
+    offset: fc.oneof(
+      createPointArbitrary(-3, 3),
+      createPointArbitrary(-40, 40),
+      createPointArbitrary(-400, 400),
+    ),
   }),
   createWeightedAction(10, 'tilt', { angleDeg: fc.integer({ min: -90, max: 90 }) }),
   createWeightedAction(2, 'switchLayout', { layout: soakLayoutArbitrary }),
@@ -57,11 +67,16 @@ const PLAY_ACTIONS = [
   createWeightedAction(1, 'dropLink', {}),
 ];
 
-const OUTAGE_ACTION = createWeightedAction(10, 'outage', { durationMs: fc.integer({ min: 1, max: MAX_OUTAGE_MS }) });
+const OUTAGE_ACTION = createWeightedAction(10, 'outage', {
+  durationMs: fc.integer({ min: 1, max: MAX_OUTAGE_MS }),
+});
 
 const ARRAY_CONSTRAINTS: fc.ArrayConstraints = { maxLength: 200, size: 'max' };
 
-export const actionsArbitrary: fc.Arbitrary<SoakAction[]> = fc.array(fc.oneof(...PLAY_ACTIONS), ARRAY_CONSTRAINTS);
+export const actionsArbitrary: fc.Arbitrary<SoakAction[]> = fc.array(
+  fc.oneof(...PLAY_ACTIONS),
+  ARRAY_CONSTRAINTS,
+);
 
 export const actionsWithOutagesArbitrary: fc.Arbitrary<SoakAction[]> = fc.array(
   fc.oneof(...PLAY_ACTIONS, OUTAGE_ACTION),

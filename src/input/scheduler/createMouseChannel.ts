@@ -18,6 +18,7 @@ const CLICK_FLAG = 1 << 8;
 export type MouseMovement = Omit<MouseReport, 'buttons'>;
 
 export type MouseChannel = ReportChannel & {
+  getButtons(): number;
   setButtons(buttons: number): void;
   clickButton(buttonMask: number): void;
   addMovement(movement: MouseMovement): void;
@@ -50,6 +51,7 @@ export function createMouseChannel(sender: ReportSender): MouseChannel {
   }
 
   return {
+    getButtons: () => heldButtons,
     setButtons(buttons) {
       heldButtons = buttons;
       queue.enqueue(buttons);
