@@ -83,7 +83,7 @@ export function createConnection({
 
   function connect(device: Device): void {
     runIfAvailable(
-      async (context) => superviseLink(context, device, await attemptConnection(context, device)),
+      async (context) => superviseLink(context, await attemptConnection(context, device)),
       device,
     );
   }

@@ -70,7 +70,8 @@ export function createDeviceList(
   }
 
   function findByAddress(address: string | null): ListedDevice | undefined {
-    return address === null ? undefined : entries.find((entry) => entry.address === address);
+    const matches = address === null ? [] : entries.filter((entry) => entry.address === address);
+    return matches.find(({ isOnBluetooth }) => isOnBluetooth) ?? matches[0];
   }
 
   function filterByName(name: string | null): ListedDevice[] {
@@ -84,14 +85,15 @@ export function createDeviceList(
     return matches.length === 1 ? matches[0] : undefined;
   }
 
-  /** Returns `update` with what was measured while its device had no name, and stops holding that back. */
-  function mergeUnnamedEntry(update: ListedDevice): ListedDevice {
-    const unnamedEntry = unnamedEntriesByAddress.get(update.address);
-    unnamedEntriesByAddress.delete(update.address);
-    return unnamedEntry ? mergeEntries(unnamedEntry, update) : update;
+  function takeUnnamedEntry(address: string | null): ListedDevice | undefined {
+    const unnamedEntry = unnamedEntriesByAddress.get(address);
+    unnamedEntriesByAddress.delete(address);
+    return unnamedEntry;
   }
 
-  function addBluetoothEntry(update: ListedDevice): void {
+  function addBluetoothEntry(foundEntry: ListedDevice): void {
+    const unnamedEntry = takeUnnamedEntry(foundEntry.address);
+    const update = unnamedEntry ? mergeEntries(unnamedEntry, foundEntry) : foundEntry;
     const nameMatch = findByUniqueName(update.name);
     const entry = findByAddress(update.address) ?? (nameMatch?.isOnBluetooth ? undefined : nameMatch);
     if (entry || update.name !== null) saveEntry(update, entry);
@@ -99,6 +101,9 @@ export function createDeviceList(
   }
 
   function addNetworkEntry(update: ListedDevice, host: string): void {
+    const unnamedEntry = takeUnnamedEntry(update.address);
+    if (unnamedEntry) addBluetoothEntry({ ...unnamedEntry, name: update.name });
+
     const nameMatch = findByUniqueName(update.name);
     const entry =
       entries.find(({ key }) => key === keysByHost.get(host)) ??
@@ -114,14 +119,14 @@ export function createDeviceList(
     getEntries: () => entries,
     addResult(result) {
       if (result.source === 'network') {
-        addNetworkEntry(mergeUnnamedEntry(createNetworkEntry(result)), result.id);
+        addNetworkEntry(createNetworkEntry(result), result.id);
       } else {
         const { id: address, name, deviceClass, rssi } = result;
-        addBluetoothEntry(mergeUnnamedEntry(createBluetoothEntry({ address, name, deviceClass }, rssi)));
+        addBluetoothEntry(createBluetoothEntry({ address, name, deviceClass }, rssi));
       }
     },
     appendUnnamedDevices() {
-      for (const entry of unnamedEntriesByAddress.values()) saveEntry(entry);
+      for (const entry of unnamedEntriesByAddress.values()) saveEntry(entry, findByAddress(entry.address));
       unnamedEntriesByAddress.clear();
     },
     findBluetoothDevicesByName: (name) =>

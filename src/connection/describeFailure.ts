@@ -25,8 +25,9 @@ export const BLOCKER_DESCRIPTIONS: Record<Blocker, Description> = {
 
 const FAILURE_DESCRIPTIONS: Record<Exclude<FailureReason, Blocker>, (name: string) => Description> = {
   profileBusy: () => ({
-    title: 'Another app is using Bluetooth input',
-    message: 'Close any other Bluetooth keyboard, mouse or gamepad app on this phone, then retry.',
+    title: 'Another app is in the way',
+    message:
+      'Only one app at a time can be a Bluetooth keyboard, mouse or gamepad. Close the other one, then retry.',
   }),
   pairingRejected: (name) => ({
     title: "Pairing didn't finish",
@@ -34,7 +35,7 @@ const FAILURE_DESCRIPTIONS: Record<Exclude<FailureReason, Blocker>, (name: strin
   }),
   refused: (name) => ({
     title: 'The TV refused to connect',
-    message: `${name} may be connected to another controller. If not, forget the pairing on both devices and pair again.`,
+    message: `${name} may already be connected to another device. If not, forget the pairing on both and pair again.`,
   }),
   timeout: (name) => ({
     title: 'No answer from the TV',
@@ -54,7 +55,7 @@ const FAILURE_DESCRIPTIONS: Record<Exclude<FailureReason, Blocker>, (name: strin
   }),
   nameAmbiguous: () => ({
     title: 'Which one is yours?',
-    message: 'Several devices have this name. The TV shows its Bluetooth address under About or Status.',
+    message: "Several devices have this name. Look for the TV's Bluetooth address under About or Status.",
   }),
   discoverabilityDeclined: () => ({
     title: "This phone isn't visible",
@@ -73,6 +74,6 @@ export function describeFailure({ reason, device, isWaitingForHost }: FailedStat
   if (!isWaitingForHost) return FAILURE_DESCRIPTIONS[reason](name);
   return {
     title: 'Choose Connect on the TV',
-    message: `${name} refused. Select this phone in its Bluetooth list; the phone waits two minutes. If the TV is connected to another controller, disconnect that. Otherwise forget the pairing on both and pair again.`,
+    message: `${name} refused. Select this phone in its Bluetooth list within two minutes.\nNo luck? Disconnect it from other devices, or forget the pairing on both and pair again.`,
   };
 }

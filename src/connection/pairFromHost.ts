@@ -32,7 +32,7 @@ export async function pairFromHost(
 
   const entry = createBluetoothEntry(record);
   const device = toDevice({ ...entry, brand: entry.brand ?? brand }, record.address);
-  await superviseLink(context, device, await openLink(context, device, POST_BOND_DELAY_MS));
+  await superviseLink(context, await openLink(context, device, POST_BOND_DELAY_MS));
 }
 
 function requestDiscoverability(context: OperationContext): Promise<boolean | null> {

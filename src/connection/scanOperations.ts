@@ -70,12 +70,13 @@ export async function connectListedDevice(
   const canDiscoverBluetooth = context.hidDevice.canDiscoverBluetooth();
 
   if (entry.address !== null) {
-    const device = toDevice(entry, entry.address);
-    const failure = await attemptConnection(context, device);
+    const attempt = await attemptConnection(context, toDevice(entry, entry.address));
     // The address in a network record is not always the real one.
     const isAddressDoubtful =
-      failure === 'timeout' && !context.hidDevice.isBonded(device.id) && !entry.isOnBluetooth;
-    if (!isAddressDoubtful || !canDiscoverBluetooth) return superviseLink(context, device, failure);
+      attempt.failure === 'timeout' &&
+      !entry.isOnBluetooth &&
+      !context.hidDevice.findBondedDevice(entry.address);
+    if (!isAddressDoubtful || !canDiscoverBluetooth) return superviseLink(context, attempt);
   }
 
   if (!canDiscoverBluetooth) return pairFromHost(context, 'systemSettings', entry.brand);
@@ -108,5 +109,5 @@ async function connectByName(
   if (!device) return setState({ status: 'failed', device: null, reason: 'nameNotFound' });
   if (candidates.length > 1)
     return setState({ status: 'failed', device: null, reason: 'nameAmbiguous', candidates });
-  return superviseLink(context, device, await attemptConnection(context, device));
+  return superviseLink(context, await attemptConnection(context, device));
 }

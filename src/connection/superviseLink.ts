@@ -1,6 +1,7 @@
 import { CONNECT_TIMEOUT_MS, waitUntil } from '../../modules/hid-device/src';
 import type { Device } from '../model/device';
 
+import type { AttemptResult } from './attemptConnection';
 import type { FailureReason } from './connectionState';
 import { attemptRegistration, waitForLinkState, type OperationContext } from './operation';
 
@@ -14,13 +15,12 @@ const ACL_EVENT_TIMEOUT_MS = 1000;
 /** A host that has kept a link before may close a few early, for example while it restarts. */
 const EARLY_CLOSE_LIMIT_AFTER_STABLE_LINK = 3;
 
-/** Continues from the outcome of an attempt, null for success, until the connection has failed for good. */
+/** Continues from an attempt until the connection has failed for good. */
 export async function superviseLink(
   context: OperationContext,
-  device: Device,
-  attemptFailure: FailureReason | null,
+  { device, failure }: AttemptResult,
 ): Promise<void> {
-  let reason = attemptFailure ?? (await maintainLink(context, device));
+  let reason = failure ?? (await maintainLink(context, device));
   // A current Android TV refuses until the player chooses Connect on the TV.
   while (reason === 'refused') {
     context.setState({ status: 'failed', device, reason, isWaitingForHost: true });

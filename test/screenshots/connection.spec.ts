@@ -107,7 +107,7 @@ test('scan and help', async ({ page, phone, captureScreenshot }) => {
   for (const [index, title] of ['Android TV', 'Samsung TV', 'Paired before'].entries()) {
     await page.getByRole('dialog').getByRole('button', { name: title }).click();
     await captureScreenshot(`help-guide-${index + 1}`);
-    await getButton(page, 'All devices').click();
+    await getButton(page, 'All topics').click();
   }
   await getButton(page, 'Enter a Bluetooth address').click();
   await page.getByLabel('Bluetooth address').fill('3c-5a-b4');
@@ -210,4 +210,14 @@ test('connection banner', async ({ page, phone, captureScreenshot }) => {
   await captureScreenshot('banner-link-lost');
   await updatePhone(page, { adapterState: 'off' });
   await captureScreenshot('banner-bluetooth-off');
+});
+
+test('connection banner on the TV remote', async ({ page, phone, captureScreenshot }) => {
+  await openWithKnownTv(phone);
+  await getButton(page, 'Connect').click();
+  await getButton(page, 'Remote').click();
+  await page.evaluate(() => window.simulator.dropLink());
+  await captureScreenshot('banner-remote-reconnecting');
+  await phone.skipTimeMs(31_000);
+  await captureScreenshot('banner-remote-link-lost');
 });

@@ -1,4 +1,3 @@
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState, type ReactElement } from 'react';
 
@@ -14,7 +13,7 @@ import {
   DEVICE_ICONS,
   getDeviceContent,
   getFailureContent,
-  suggestsForgetting,
+  getUnpairActions,
 } from '../shared/connection/statusContent';
 
 import { HelpSheet } from './HelpSheet';
@@ -41,7 +40,6 @@ export function FailurePage({ state }: { state: FailedState }): ReactElement {
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
   const help = { label: 'Help', icon: CircleQuestionMark, onPress: () => setIsHelpOpen(true) };
-  const pairings = { label: 'Pairings', icon: Bluetooth, onPress: () => hidBinding.openBluetoothSettings() };
 
   return (
     <StatusPage
@@ -67,7 +65,7 @@ export function FailurePage({ state }: { state: FailedState }): ReactElement {
           ))}
         </Card>
       ) : (
-        <ActionRow actions={suggestsForgetting(state.reason) ? [pairings, help] : [help]} />
+        <ActionRow actions={[...getUnpairActions(state.reason, hidBinding), help]} />
       )}
       {isHelpOpen && <HelpSheet onClose={() => setIsHelpOpen(false)} />}
     </StatusPage>

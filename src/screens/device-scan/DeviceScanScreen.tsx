@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 
 import type { StackScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/useRuntime';
@@ -17,7 +17,8 @@ export function DeviceScanScreen({ navigation }: StackScreenProps<'DeviceScan'>)
   const availability = useAppSelector(selectAvailability);
   const state = useAppSelector(selectConnection);
 
-  useEffect(() => {
+  // Before the first paint, which would otherwise show the previous scan.
+  useLayoutEffect(() => {
     if (availability !== 'ready') return;
     connection.startScan();
     return connection.stopScan;

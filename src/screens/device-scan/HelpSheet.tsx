@@ -84,7 +84,7 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
         <Steps steps={guide.steps} />
         {guide.note !== undefined && <Text color="secondaryText">{guide.note}</Text>}
         <Button tone="primary" {...actions[guide.action]} />
-        <Button label="All devices" icon={ArrowLeft} tone="plain" isCompact onPress={() => setGuide(null)} />
+        <Button label="All topics" icon={ArrowLeft} tone="plain" isCompact onPress={() => setGuide(null)} />
       </Sheet>
     );
   }

@@ -11,7 +11,8 @@ import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-export function CurrentLayoutCard(): ReactElement {
+/** `isCompact` puts a small thumbnail beside the name instead of a large one above it. */
+export function CurrentLayoutCard({ isCompact }: { isCompact: boolean }): ReactElement {
   const navigation = useNavigation();
   const { name, elements } = useAppSelector(selectCurrentLayout);
 
@@ -19,11 +20,13 @@ export function CurrentLayoutCard(): ReactElement {
     <Touchable
       aria-label={`Layout: ${name}`}
       onPress={() => navigation.navigate('LayoutPicker')}
-      style={styles.card}
+      style={[styles.card, isCompact && styles.compactCard]}
     >
-      <LayoutThumbnail elements={elements} />
-      <View style={styles.caption}>
-        <View style={styles.text}>
+      <View style={isCompact && styles.compactThumbnail}>
+        <LayoutThumbnail elements={elements} />
+      </View>
+      <View style={[styles.caption, isCompact && styles.filling]}>
+        <View style={styles.filling}>
           <Text variant="caption" color="secondaryText">
             Layout
           </Text>
@@ -38,7 +41,14 @@ export function CurrentLayoutCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.surface },
-  caption: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingBottom: spacing.xs },
-  text: { flex: 1 },
+  card: { gap: spacing.xs, padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.surface },
+  compactCard: { flexDirection: 'row', alignItems: 'center' },
+  compactThumbnail: { width: 136 },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  filling: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ConnectionState } from '../../connection/connectionState';
 import { useRuntime } from '../../runtime/useRuntime';
@@ -17,6 +17,9 @@ import { STATUS_CHIPS } from '../shared/connection/statusChips';
 
 import { CurrentLayoutCard } from './CurrentLayoutCard';
 import { HomeStatus } from './HomeStatus';
+
+const WAITING_CHIP = { label: 'Waiting for TV', tone: 'pending' } as const;
+const MIN_HEIGHT_FOR_LARGE_CARD_DP = 740;
 
 function MainButton({ state }: { state: ConnectionState }): ReactElement {
   const navigation = useNavigation();
@@ -50,15 +53,16 @@ function MainButton({ state }: { state: ConnectionState }): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const state = useAppSelector(selectConnection);
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height < MIN_HEIGHT_FOR_LARGE_CARD_DP * fontScale;
+  const chip =
+    state.status === 'failed' && state.isWaitingForHost ? WAITING_CHIP : STATUS_CHIPS[state.status];
+
   return (
-    <Screen
-      title="Play"
-      headerAction={<StatusChip {...STATUS_CHIPS[state.status]} />}
-      footer={<MainButton state={state} />}
-    >
+    <Screen title="Play" headerAction={<StatusChip {...chip} />} footer={<MainButton state={state} />}>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <HomeStatus state={state} />
-        <CurrentLayoutCard />
+        <CurrentLayoutCard isCompact={isShort || state.status === 'failed'} />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Tv from 'lucide-react-native/icons/tv';
 import Unplug from 'lucide-react-native/icons/unplug';
@@ -20,14 +19,14 @@ import {
   getBlockerContent,
   getDeviceContent,
   getFailureContent,
-  suggestsForgetting,
+  getUnpairActions,
 } from '../shared/connection/statusContent';
 import { StatusPanel, type StatusContent } from '../shared/connection/StatusPanel';
 import { useRecoveryAction } from '../shared/connection/useRecoveryAction';
 
 const FIRST_USE_CONTENT: StatusContent = {
   icon: Tv,
-  tone: 'neutral',
+  tone: 'success',
   title: 'Connect to your TV',
   message: 'This phone becomes its gamepad and mouse.',
 };
@@ -44,7 +43,6 @@ function useHomeStatus(state: ConnectionState): { content: StatusContent; action
   const change = { label: 'Change', icon: Repeat, onPress: () => navigation.navigate('DeviceScan') };
   const disconnect = { label: 'Disconnect', icon: Unplug, onPress: connection.disconnect };
   const cancel = { label: 'Cancel', icon: X, onPress: connection.disconnect };
-  const pairings = { label: 'Pairings', icon: Bluetooth, onPress: () => hidBinding.openBluetoothSettings() };
 
   if (availability === 'checking') return { content: CHECKING_CONTENT, actions: [] };
   if (availability === 'unsupported') return { content: getBlockerContent(availability), actions: [recheck] };
@@ -58,7 +56,7 @@ function useHomeStatus(state: ConnectionState): { content: StatusContent; action
     case 'failed':
       return {
         content: getFailureContent(state),
-        actions: suggestsForgetting(state.reason) ? [pairings, change, cancel] : [change, cancel],
+        actions: [...getUnpairActions(state.reason, hidBinding), change, cancel],
       };
     default: {
       if (!lastDevice) return { content: FIRST_USE_CONTENT, actions: [] };

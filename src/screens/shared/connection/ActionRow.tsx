@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/Button';
 import type { IconComponent } from '../../../ui/Icon';
-import { colors, spacing } from '../../../ui/theme';
+import { colors } from '../../../ui/theme';
 
 /** The props of a `Button`. */
 export type Action = { label: string; icon?: IconComponent; onPress(): void };
@@ -19,7 +19,8 @@ export function ActionRow({ actions }: { actions: readonly Action[] }): ReactEle
   );
 }
 
+// Slightly tighter than the spacing steps, so that three actions fit a 360 dp screen.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
-  button: { gap: 6, paddingHorizontal: spacing.md, backgroundColor: colors.surface },
+  button: { gap: 6, paddingHorizontal: 10, backgroundColor: colors.surface },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconComponent } from '../../../ui/Icon';
 import type { StatusTone } from '../../../ui/StatusChip';
@@ -8,10 +8,7 @@ import { spacing } from '../../../ui/theme';
 
 import { Beacon } from './Beacon';
 
-const BEACON_HEIGHT_FRACTION = 0.24;
-const MAX_BEACON_SIZE_DP = 240;
-/** A longer message needs the drawing's space. */
-const SHORT_MESSAGE_LENGTH = 60;
+const BEACON_SIZE_RANGE_DP = { min: 88, max: 232 };
 
 export type StatusContent = {
   icon: IconComponent;
@@ -21,25 +18,28 @@ export type StatusContent = {
   isPulsing?: boolean;
 };
 
-/** The beacon, with the connection's state in words below it. Centred in the free height of its parent. */
+/** The connection's state in words, below a beacon that takes the height which the words leave free. */
 export function StatusPanel({
   title,
   message,
   children,
   ...beaconProps
 }: StatusContent & { children?: ReactNode }): ReactElement {
-  const { height } = useWindowDimensions();
-  const fullSize = Math.min(height * BEACON_HEIGHT_FRACTION, MAX_BEACON_SIZE_DP);
-  const size = Math.round((message?.length ?? 0) > SHORT_MESSAGE_LENGTH ? fullSize * 0.72 : fullSize);
+  const [beaconSize, setBeaconSize] = useState(0);
 
   return (
     <View style={styles.panel}>
-      <Beacon size={size} {...beaconProps} />
-      <Text role="heading" variant="title" isCentered numberOfLines={3} style={styles.text}>
+      <View
+        style={styles.beaconArea}
+        onLayout={({ nativeEvent }) => setBeaconSize(Math.floor(nativeEvent.layout.height))}
+      >
+        <View style={styles.beacon}>{beaconSize > 0 && <Beacon size={beaconSize} {...beaconProps} />}</View>
+      </View>
+      <Text role="heading" variant="title" isCentered numberOfLines={3}>
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="secondaryText" isCentered style={styles.text}>
+        <Text color="secondaryText" isCentered>
           {message}
         </Text>
       )}
@@ -49,13 +49,9 @@ export function StatusPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingBottom: spacing.lg,
-  },
-  text: { maxWidth: '100%' },
-  details: { alignSelf: 'stretch', gap: spacing.md, paddingTop: spacing.sm },
+  panel: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.lg },
+  beaconArea: { flexGrow: 1, minHeight: BEACON_SIZE_RANGE_DP.min, maxHeight: BEACON_SIZE_RANGE_DP.max },
+  // Out of the flow, so that the measured size has no effect on the measurement.
+  beacon: { position: 'absolute', inset: 0, alignItems: 'center' },
+  details: { gap: spacing.md, paddingTop: spacing.sm },
 });

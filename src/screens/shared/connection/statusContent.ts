@@ -11,6 +11,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Tv from 'lucide-react-native/icons/tv';
 import Unplug from 'lucide-react-native/icons/unplug';
 
+import type { HidDeviceBinding } from '../../../../modules/hid-device/src';
 import type {
   Blocker,
   ConnectionState,
@@ -21,6 +22,7 @@ import { BLOCKER_DESCRIPTIONS, describeFailure } from '../../../connection/descr
 import type { DeviceType } from '../../../model/device';
 import type { IconComponent } from '../../../ui/Icon';
 
+import type { Action } from './ActionRow';
 import type { StatusContent } from './StatusPanel';
 
 export const DEVICE_ICONS: Record<DeviceType, IconComponent> = {
@@ -52,7 +54,7 @@ export const RECONNECTING_MESSAGE = 'Disconnected — Reconnecting…';
 
 const CONNECTING_MESSAGES = {
   registering: 'Setting up the controller…',
-  bonding: 'Pairing… Accept on the phone and the TV if they ask.',
+  bonding: 'Pairing…\nAccept on the phone and the TV if they ask.',
   openingLink: 'Connecting…',
 };
 
@@ -64,8 +66,9 @@ export const CHECKING_CONTENT: StatusContent = {
 };
 
 /** Only Android's Bluetooth settings can remove the phone's side of a pairing. */
-export function suggestsForgetting(reason: FailureReason): boolean {
-  return reason === 'refused' || reason === 'pairingLost';
+export function getUnpairActions(reason: FailureReason, binding: HidDeviceBinding): Action[] {
+  if (reason !== 'refused' && reason !== 'pairingLost') return [];
+  return [{ label: 'Unpair', icon: Link2Off, onPress: () => binding.openBluetoothSettings() }];
 }
 
 export function getBlockerContent(blocker: Blocker): StatusContent {
