@@ -109,6 +109,21 @@ test('scrolls the duplicate of a preset into view', async ({ page, phone }) => {
   await expect(getLayoutCard(page, 'Classic copy')).toBeInViewport({ ratio: 1 });
 });
 
+test('scrolls a layout saved in the editor into view', async ({ page, phone }) => {
+  await openLayoutsTab(page, phone);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByRole('button', { name: 'New layout' }).click();
+  await phone.rotate('landscape');
+
+  await page.getByRole('button', { name: 'Add stick' }).tap();
+  await page.getByRole('textbox', { name: 'Layout name' }).fill('Fighter');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await phone.waitForRoute('Layouts');
+  await phone.rotate('portrait');
+
+  await expect(getLayoutCard(page, 'Fighter')).toBeInViewport({ ratio: 1 });
+});
+
 test('imports its own export beside the originals', async ({ page, phone }) => {
   await openLayoutsTab(page, phone, { layouts: [fighter, racer] });
 

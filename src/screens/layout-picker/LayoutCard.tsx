@@ -56,7 +56,8 @@ export const LayoutCard = memo(function LayoutCard({
           <LayoutThumbnail elements={layout.elements} />
         </View>
         <View style={[styles.text, onOpenOptions && styles.textBesideOptions]}>
-          <Text variant="label" numberOfLines={1}>
+          {/* Copies of a long name differ only at its end. */}
+          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
             {layout.name}
           </Text>
           <Text variant="caption" color={status ? 'accent' : 'secondaryText'} numberOfLines={1}>

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactElement } from 'react';
 
@@ -16,21 +16,20 @@ import { useNewLayoutIds } from './useNewLayoutIds';
 export function LayoutsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { newLayoutIds, clearNewLayoutIds } = useNewLayoutIds();
   const [sheetLayout, setSheetLayout] = useState<Layout | null>(null);
 
   const playLayout = useCallback(
     ({ id }: Layout) => {
-      clearNewLayoutIds();
       dispatch(changeSettings({ currentLayoutId: id }));
       navigation.navigate('Controller');
     },
-    [clearNewLayoutIds, dispatch, navigation],
+    [dispatch, navigation],
   );
 
   const openSheet = useCallback(
     (layout: Layout) => {
+      // A deletion moves the rows, and the grid would scroll back to the new layout.
       clearNewLayoutIds();
       setSheetLayout(layout);
     },
@@ -38,7 +37,6 @@ export function LayoutsScreen(): ReactElement {
   );
 
   function createLayout(): void {
-    clearNewLayoutIds();
     navigation.navigate('Editor');
   }
 
@@ -50,8 +48,7 @@ export function LayoutsScreen(): ReactElement {
       <LayoutGrid
         onSelect={playLayout}
         onOpenOptions={openSheet}
-        // A hidden list cannot scroll, so a layout saved in the editor is revealed on return.
-        newLayoutIds={isFocused ? newLayoutIds : undefined}
+        newLayoutIds={newLayoutIds}
         customHeader={<CustomSectionHeader onCreate={createLayout} />}
       />
       {sheetLayout && (

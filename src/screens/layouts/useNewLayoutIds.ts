@@ -1,3 +1,4 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useAppSelector } from '../../state/hooks';
@@ -7,8 +8,9 @@ const NO_IDS: ReadonlySet<string> = new Set();
 
 type NewLayouts = { newLayoutIds: ReadonlySet<string>; clearNewLayoutIds: () => void };
 
-/** The custom layouts that the latest save, duplication or import added. */
+/** The custom layouts that the latest save, duplication or import added, until the player leaves the screen. */
 export function useNewLayoutIds(): NewLayouts {
+  const isFocused = useIsFocused();
   const layouts = useAppSelector(selectCustomLayouts);
   const [previousLayouts, setPreviousLayouts] = useState(layouts);
   const [newLayoutIds, setNewLayoutIds] = useState(NO_IDS);
@@ -21,5 +23,8 @@ export function useNewLayoutIds(): NewLayouts {
   }
 
   const clearNewLayoutIds = useCallback(() => setNewLayoutIds(NO_IDS), []);
-  return { newLayoutIds, clearNewLayoutIds };
+  useFocusEffect(useCallback(() => clearNewLayoutIds, [clearNewLayoutIds]));
+
+  // A hidden list cannot scroll, so a layout saved in the editor is reported on return.
+  return { newLayoutIds: isFocused ? newLayoutIds : NO_IDS, clearNewLayoutIds };
 }

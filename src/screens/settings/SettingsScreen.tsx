@@ -10,6 +10,7 @@ import { FeelSection } from './FeelSection';
 import { PointerPreview } from './previews/PointerPreview';
 import { StickPreview } from './previews/StickPreview';
 import { useScrollLock } from './previews/useScrollLock';
+import { SettingNote } from './SettingNote';
 import { TiltSection } from './TiltSection';
 
 export function SettingsScreen(): ReactElement {
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
           <StickPreview onTouches={trackTouches} />
           <SettingSlider name="buttonScale" />
           <SettingSlider name="stickDeadZone" />
+          <SettingNote>The stick ignores movement inside the yellow ring.</SettingNote>
         </Section>
         <Section title="Touchpad and mouse">
           <PointerPreview onTouches={trackTouches} />

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { getMaxSteeringAngleDeg, getSteeringValue, MAX_TILT_ANGLE_DEG } from '../../input/curves';
 import { useAppSelector } from '../../state/hooks';
 import { selectSettings } from '../../state/settingsSlice';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
 import { SettingSlider } from '../shared/SettingSlider';
 
 import { TiltPreview } from './previews/TiltPreview';
+import { SettingNote } from './SettingNote';
 
 export function TiltSection(): ReactElement {
   const settings = useAppSelector(selectSettings);
@@ -21,21 +19,12 @@ export function TiltSection(): ReactElement {
     <Section title="Tilt steering">
       <TiltPreview />
       <SettingSlider name="tiltSensitivity" />
-      <Text
-        variant="caption"
-        color={isFullLockReachable ? 'secondaryText' : 'warning'}
-        aria-live="polite"
-        style={styles.note}
-      >
+      <SettingNote isWarning={!isFullLockReachable}>
         {isFullLockReachable
           ? `Full lock at ${Math.round(fullLockAngleDeg)}° of tilt.`
           : `Full lock is out of reach: steering stops at ${maxSteeringPercentage}\u00A0%. Raise the sensitivity to reach it.`}
-      </Text>
+      </SettingNote>
       <SettingSlider name="tiltDeadZoneDeg" />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});
