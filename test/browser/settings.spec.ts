@@ -17,6 +17,8 @@ function getSlider(page: Page, label: string): Locator {
 
 async function dragSliderToMaximum(slider: Locator, touchScreen: TouchScreen): Promise<void> {
   await slider.scrollIntoViewIfNeeded();
+  // The scroll event follows a frame later, and would end a drag that had already begun.
+  await waitForFrames(slider.page());
   await touchScreen.drag(slider, await getPoint(slider, { x: 1, y: 0.5 }));
 }
 
