@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+
+import { IDLE_DELAY_MS } from '../../../src/screens/controller/createTouchActivityTracker';
+
+import { getButton } from './connection';
+import type { Phone } from './createPhone';
+
+/** Starts the app, connects to the TV and opens the layout. */
+export async function playLayout(
+  phone: Phone,
+  layoutName: string,
+  options?: Parameters<Phone['open']>[0],
+): Promise<void> {
+  await phone.open(options);
+  await phone.connectToTv();
+  await phone.pickLayout(layoutName);
+}
+
+export async function chooseMenuItem(page: Page, phone: Phone, itemName: string): Promise<void> {
+  await phone.skipTimeMs(IDLE_DELAY_MS);
+  await getButton(page, 'Menu').click();
+  await getButton(page, itemName).click();
+}
+
+export function setTiltAngle(page: Page, degrees: number): Promise<void> {
+  return page.evaluate((angle) => window.simulator.setTiltAngle(angle), degrees);
+}
