@@ -50,6 +50,8 @@ const styles = StyleSheet.create({
     width: 380,
     maxHeight: '100%',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },

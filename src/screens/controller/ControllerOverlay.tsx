@@ -5,17 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Layout, LayoutElement } from '../../model/layout';
 import { useBackListener } from '../../services/useBackListener';
-import { selectConnection } from '../../state/connectionSlice';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { useAppDispatch } from '../../state/hooks';
 import { changeSettings } from '../../state/settingsSlice';
 import { IconButton } from '../../ui/IconButton';
 import { Overlay } from '../../ui/Overlay';
-import { StatusChip } from '../../ui/StatusChip';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { LayoutGrid } from '../layout-picker/LayoutGrid';
 import { RemotePad } from '../remote/RemotePad';
-import { STATUS_CHIPS } from '../shared/connection/statusChips';
+import { DeviceChip } from '../shared/connection/DeviceChip';
 
 import { AdjustPanel } from './AdjustPanel';
 import { MenuPanel, type PanelName } from './MenuPanel';
@@ -23,7 +21,7 @@ import { MenuPanel, type PanelName } from './MenuPanel';
 const PANELS: Record<PanelName, { title?: string; width: number; height?: '100%' }> = {
   menu: { width: 372 },
   layouts: { title: 'Switch layout', width: 600, height: '100%' },
-  remote: { title: 'TV remote', width: 500 },
+  remote: { title: 'TV remote', width: 560 },
   adjust: { title: 'Adjust', width: 300 },
 };
 
@@ -43,10 +41,8 @@ export function ControllerOverlay({
   ...menuProps
 }: ControllerOverlayProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { status, device } = useAppSelector(selectConnection);
   const [panel, setPanel] = useState(initialPanel);
   const { title, width, height } = PANELS[panel];
-  const { label, tone } = STATUS_CHIPS[status];
   const canGoBack = panel !== initialPanel;
   useBackListener(() => setPanel(initialPanel), canGoBack);
 
@@ -72,9 +68,7 @@ export function ControllerOverlay({
               {title}
             </Text>
           )}
-          {(panel === 'menu' || panel === 'remote') && (
-            <StatusChip label={status === 'connected' && device ? device.name : label} tone={tone} />
-          )}
+          {(panel === 'menu' || panel === 'remote') && <DeviceChip />}
         </View>
         <IconButton icon={X} label="Close" color="secondaryText" onPress={menuProps.onClose} />
       </View>

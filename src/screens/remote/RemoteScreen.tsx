@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { StackScreenProps } from '../../navigation/routes';
 import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/theme';
 import { ConnectionBanner } from '../controller/ConnectionBanner';
+import { DeviceChip } from '../shared/connection/DeviceChip';
 
 import { RemotePad } from './RemotePad';
 
@@ -11,6 +13,9 @@ export function RemoteScreen({ navigation }: StackScreenProps<'Remote'>): ReactE
   return (
     <Screen title="TV remote" onBack={() => navigation.goBack()}>
       <View style={styles.content}>
+        <View style={styles.device}>
+          <DeviceChip />
+        </View>
         <RemotePad direction="column" />
         <ConnectionBanner />
       </View>
@@ -19,5 +24,6 @@ export function RemoteScreen({ navigation }: StackScreenProps<'Remote'>): ReactE
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: 'flex-end' },
+  content: { flex: 1, justifyContent: 'space-evenly' },
+  device: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { RemoteKey } from '../../../modules/hid-device/src';
 import { usePlayHaptic } from '../../runtime/usePlayHaptic';
@@ -8,12 +8,7 @@ import { selectConnection } from '../../state/connectionSlice';
 import { useAppSelector } from '../../state/hooks';
 import type { TouchableProps } from '../../ui/Touchable';
 
-const ACTIVATE_ACTIONS = [{ name: 'activate' }];
-
-export type RemoteKeyProps = Pick<
-  TouchableProps,
-  'disabled' | 'onPressIn' | 'onPressOut' | 'accessibilityActions' | 'onAccessibilityAction'
->;
+export type RemoteKeyProps = Pick<TouchableProps, 'disabled' | 'onPressIn' | 'onPressOut' | 'onPress'>;
 
 export type RemoteKeys = {
   heldKey: RemoteKey | null;
@@ -27,6 +22,7 @@ export function useRemoteKeys(): RemoteKeys {
   const playHaptic = usePlayHaptic();
   const { status, device } = useAppSelector(selectConnection);
   const [heldKey, setHeldKey] = useState<RemoteKey | null>(null);
+  const hasPressedInRef = useRef(false);
 
   function releaseKey(): void {
     reportScheduler.setRemoteKeys([]);
@@ -50,13 +46,18 @@ export function useRemoteKeys(): RemoteKeys {
     backKey: device?.brand === 'lg' ? 'escape' : 'back',
     getKeyProps: (key) => ({
       disabled: status !== 'connected',
-      onPressIn: () => pressKey(key),
-      onPressOut: releaseKey,
-      // TalkBack activates without a press-in or a press-out.
-      accessibilityActions: ACTIVATE_ACTIONS,
-      onAccessibilityAction: () => {
+      onPressIn: () => {
+        hasPressedInRef.current = true;
         pressKey(key);
-        releaseKey();
+      },
+      onPressOut: releaseKey,
+      // An activation without a touch, such as TalkBack's, has no press-in.
+      onPress: () => {
+        if (!hasPressedInRef.current) {
+          pressKey(key);
+          releaseKey();
+        }
+        hasPressedInRef.current = false;
       },
     }),
   };
