@@ -9,7 +9,7 @@
 }
 
 .frame[data-landscape='true'] {
-  width: clamp(640px, 56vw, 800px);
+  width: clamp(640px, 50vw, 800px);
   height: 360px;
 }
 

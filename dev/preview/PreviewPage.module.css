@@ -1,7 +1,9 @@
 .page {
+  display: flex;
   flex: 1;
+  flex-direction: column;
   min-width: 0;
-  padding: 16px 24px 32px;
+  padding: 16px 24px 0;
   overflow: auto;
   background: var(--background);
   color: var(--text);
@@ -13,6 +15,7 @@
 
 .header,
 .stage {
+  width: 100%;
   max-width: 1560px;
   margin-inline: auto;
 }
@@ -40,7 +43,9 @@
 
 .stage {
   display: grid;
-  grid-template: 'phone tv' auto 'phone panel' 1fr / auto minmax(0, 1fr);
+  flex: 1;
+  grid-template: 'phone tv' min-content 'phone panel' minmax(180px, 1fr) / auto minmax(0, 1fr);
+  min-height: 0;
   align-items: start;
   gap: 20px 32px;
 }
@@ -60,13 +65,18 @@
   grid-area: tv;
 }
 
+/* Scrolls by itself, so that the phone and the TV stay in view. */
 .panelArea {
   grid-area: panel;
+  align-self: stretch;
+  overflow-y: auto;
+  scrollbar-width: thin;
 }
 
 @media (width < 1000px) {
   .stage,
   .stage[data-landscape='true'] {
+    flex: none;
     grid-template: 'phone' 'tv' 'panel' / minmax(0, 1fr);
   }
 }

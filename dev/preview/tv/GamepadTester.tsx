@@ -68,7 +68,7 @@ function Trigger({ x, label, value }: { x: number; label: string; value: number 
   return (
     <g transform={`translate(${x} 20)`}>
       <text className={styles.triggerLabel} y={8} data-testid={`tv-trigger-${label}`}>
-        {label} {value}
+        {label}: {value}
       </text>
       <rect className={styles.track} y={22} width={TRIGGER_WIDTH} height={10} rx={5} />
       <rect

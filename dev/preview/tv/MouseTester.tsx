@@ -47,7 +47,7 @@ export function Pointer({ state }: { state: TvState }): ReactElement | null {
 
 /** A positive wheel value scrolls up. The list starts in its middle, so that both directions show. */
 export function ScrollingList({ wheel }: { wheel: number }): ReactElement {
-  const maxOffset = CHANNEL_COUNT * ROW_HEIGHT + 16 - LIST_HEIGHT;
+  const maxOffset = CHANNEL_COUNT * ROW_HEIGHT - LIST_HEIGHT;
   const offset = useClampedPosition(-wheel * SCROLL_STEP, (CHANNEL_COUNT / 2 - 1) * ROW_HEIGHT, maxOffset);
 
   return (
@@ -59,7 +59,7 @@ export function ScrollingList({ wheel }: { wheel: number }): ReactElement {
       <g clipPath="url(#list-bounds)">
         <g className={styles.list} style={{ translate: `0 ${-offset}px` }} data-testid="tv-list">
           {Array.from({ length: CHANNEL_COUNT }, (_, rowIndex) => (
-            <g key={rowIndex} transform={`translate(16 ${14 + rowIndex * ROW_HEIGHT})`}>
+            <g key={rowIndex} transform={`translate(16 ${7 + rowIndex * ROW_HEIGHT})`}>
               <rect width={72} height={44} rx={10} fill={`oklch(0.45 0.08 ${rowIndex * 47})`} />
               <text className={styles.rowLabel} x={86} y={22}>
                 Channel {rowIndex + 1}

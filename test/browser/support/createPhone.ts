@@ -3,6 +3,7 @@ import { expect, type CDPSession, type Locator, type Page } from '@playwright/te
 import type { SimulatorOptions } from '../../../dev/phone/Simulator';
 import type { TvState } from '../../../dev/tv/tvState';
 
+import { getLayoutCard } from './layoutsTab';
 import { seedStorage, type StoredRecords } from './seedStorage';
 
 export type Orientation = 'portrait' | 'landscape';
@@ -32,9 +33,14 @@ export type Phone = {
   expectTvState(expectedState: Partial<TvState>): Promise<void>;
 };
 
+/** Loading includes the compilation of Skia's WebAssembly. */
+export const STARTUP_TIMEOUT_MS = 90_000;
+
 export function createPhone(page: Page, session: CDPSession, origin: string): Phone {
   async function waitForFirstScreen(): Promise<void> {
-    await page.waitForFunction(() => window.simulator?.getRouteName(), undefined, { timeout: 90_000 });
+    await page.waitForFunction(() => window.simulator?.getRouteName(), undefined, {
+      timeout: STARTUP_TIMEOUT_MS,
+    });
   }
 
   async function waitForRoute(routeName: string): Promise<void> {
@@ -79,7 +85,7 @@ export function createPhone(page: Page, session: CDPSession, origin: string): Ph
       await waitForRoute('LayoutPicker');
     },
     async pickLayout(layoutName) {
-      await page.getByRole('button', { name: layoutName }).click();
+      await getLayoutCard(page, layoutName).click();
       await waitForRoute('Controller');
       await rotate('landscape');
     },
