@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { SAMSUNG_TV } from '../../dev/fakes/bluetooth/hosts';
 import { HID_DESCRIPTOR, REPORT_IDS } from '../../modules/hid-device/src';
 
 import { expect, getBounds, getPoint, test } from './support';
@@ -15,6 +16,10 @@ async function expectStickAndButtonsOnTv(page: Page): Promise<void> {
   await expect(page.getByTestId('tv-left-stick')).toHaveText('127, 0');
   await expect(page.getByTestId('tv-button-LB')).toHaveAttribute('data-pressed', 'true');
   await expect(page.getByTestId('tv-button-A')).toHaveAttribute('data-pressed', 'true');
+}
+
+async function expectReconnectingBanner(page: Page): Promise<void> {
+  await expect(getApp(page).getByTestId('connection-banner')).toContainText('Disconnected — Reconnecting…');
 }
 
 async function shiftClickControl(page: Page, binding: string): Promise<void> {
@@ -110,7 +115,17 @@ test("the panel's switch for the TV's Bluetooth drops the link", async ({ page }
 
   await page.getByRole('switch', { name: 'Its Bluetooth is on' }).click();
 
-  await expect(getApp(page).getByText('Disconnected — Reconnecting…')).toBeVisible();
+  await expectReconnectingBanner(page);
+});
+
+test('the panel pairs from a Samsung TV', async ({ page }) => {
+  await getApp(page).getByRole('button', { name: 'Connect' }).click();
+  await getApp(page).getByRole('button', { name: 'Samsung Q60 Series' }).click();
+
+  await page.getByRole('combobox', { name: 'Device' }).selectOption(SAMSUNG_TV.address);
+  await page.getByRole('button', { name: 'Pair from it', exact: true }).click();
+
+  await expect(page.getByTestId('tv-connection')).toHaveText('Controller connected');
 });
 
 test('a restart from the panel keeps the simulated state', async ({ page }) => {
@@ -148,7 +163,7 @@ test.describe('window.simulator', () => {
     await playLayout(page, 'Classic');
 
     await page.evaluate(() => window.simulator.dropLink());
-    await expect(getApp(page).getByText('Disconnected — Reconnecting…')).toBeVisible();
+    await expectReconnectingBanner(page);
     await page.evaluate(() => window.simulator.restoreLink());
 
     await expect(page.getByTestId('tv-connection')).toHaveText('Controller connected');
