@@ -87,6 +87,14 @@ describe('resizeElement', () => {
     expect(convertFrameToRect(resized).width).toBeCloseTo(84);
   });
 
+  test('keeps an off-grid width under a vertical drag', () => {
+    const bumper = createElementAt({ x: 100, y: 60, width: 84, height: 42 });
+
+    const resized = resizeElement(bumper, BOTTOM_RIGHT, { x: 2, y: 100 }, [bumper]);
+
+    expect(convertFrameToRect(resized).width).toBeCloseTo(84);
+  });
+
   test('stops at the smallest circle when the corner passes its opposite', () => {
     const resized = resizeElement(button, BOTTOM_RIGHT, { x: -200, y: -150 }, [button]);
 

@@ -55,13 +55,13 @@ export function nudgeElement(
 type LengthRules = { min: number; max: number; snapTargets: number[] };
 
 /** The lengths that one axis can have while its `anchor` edge stays fixed and the other lies in `direction`. */
-function getLengthRules(axis: Axis, anchor: number, direction: -1 | 1, neighbors: Rect[]): LengthRules {
+function getLengthRules(axis: Axis, anchor: number, direction: -1 | 1, references: Rect[]): LengthRules {
   const canvasLength = getSpan(CANVAS_RECT, axis).length;
   return {
     min: MIN_ELEMENT_SIZE * canvasLength,
     max: Math.min(MAX_ELEMENT_SIZE * canvasLength, direction < 0 ? anchor : canvasLength - anchor),
-    snapTargets: neighbors
-      .map((neighbor) => getSpan(neighbor, axis))
+    snapTargets: references
+      .map((reference) => getSpan(reference, axis))
       .flatMap(({ start, end, length }) => [length, direction < 0 ? anchor - start : end - anchor]),
   };
 }
@@ -86,16 +86,17 @@ export function resizeElement(
   elements: readonly LayoutElement[],
 ): LayoutElement {
   const rect = convertFrameToRect(element);
-  const neighbors = getNeighborRects(element, elements);
+  // The element's own size is a snap target too, so that a drag along one axis leaves the other unchanged.
+  const references = [rect, ...getNeighborRects(element, elements)];
   const anchor = getCornerPoint(rect, { x: corner.x < 0 ? 1 : -1, y: corner.y < 0 ? 1 : -1 });
-  const widthRules = getLengthRules('x', anchor.x, corner.x, neighbors);
-  const heightRules = getLengthRules('y', anchor.y, corner.y, neighbors);
+  const widthRules = getLengthRules('x', anchor.x, corner.x, references);
+  const heightRules = getLengthRules('y', anchor.y, corner.y, references);
   const dragged = { width: rect.width + offset.x * corner.x, height: rect.height + offset.y * corner.y };
 
   const diameter = snapLength((dragged.width + dragged.height) / 2, {
     min: MIN_DIAMETER_DP,
     max: Math.min(widthRules.max, heightRules.max),
-    snapTargets: neighbors.map(({ width }) => width),
+    snapTargets: references.map(({ width }) => width),
   });
   const { width, height } = shouldBeRound(element, dragged)
     ? { width: diameter, height: diameter }

@@ -21,7 +21,6 @@ export function CaptionedField({ label, isInvalid, style, ...props }: CaptionedF
       <TextField
         label={label}
         isLabelHidden
-        selectTextOnFocus
         autoCorrect={false}
         enterKeyHint="done"
         maxFontSizeMultiplier={MAX_FONT_SCALE}

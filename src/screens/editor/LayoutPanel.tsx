@@ -1,4 +1,4 @@
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import Mirror from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Move from 'lucide-react-native/icons/move';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Scaling from 'lucide-react-native/icons/scaling';
@@ -39,7 +39,7 @@ export function LayoutPanel({ hasElements }: { hasElements: boolean }): ReactEle
         </Text>
         <Button
           label="Mirror layout"
-          icon={FlipHorizontal}
+          icon={Mirror}
           isCompact
           disabled={!hasElements}
           onPress={() => dispatch(layoutMirrored())}

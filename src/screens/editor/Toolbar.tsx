@@ -52,6 +52,7 @@ export function Toolbar({
       <CaptionedField
         label="Layout name"
         value={draft.name}
+        placeholder="Tap to name it"
         isInvalid={isNameInvalid}
         onChangeText={(name) => dispatch(nameChanged(name))}
         style={styles.name}

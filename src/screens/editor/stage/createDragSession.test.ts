@@ -60,6 +60,16 @@ test('a tap that wobbles moves nothing', () => {
   expect(onFrameChange).not.toHaveBeenCalled();
 });
 
+test('a tap on a handle selects the control below it', () => {
+  const coveredButton = createElementAt({ x: 155, y: 115, width: 60, height: 60 });
+  const { touch, onSelect } = createFixture({ elements: [button, coveredButton] });
+
+  touch('down', { x: 176, y: 136 });
+  touch('up', { x: 176, y: 136 });
+
+  expect(onSelect).toHaveBeenLastCalledWith(coveredButton.id);
+});
+
 test('a tap on the background clears the selection', () => {
   const { touch, onSelect } = createFixture();
 

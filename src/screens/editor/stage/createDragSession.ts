@@ -106,6 +106,7 @@ export function createDragSession(): DragSession {
     context.showActiveControl(getRestingControl(finalElement));
     if (target.kind === 'palette') context.onAdd(finalElement);
     else if (preview) context.onFrameChange(finalElement);
+    else if (target.kind === 'handle') context.onSelect(target.elementBelow?.id ?? element.id);
   }
 
   return {

@@ -32,7 +32,8 @@ export type StageGeometry = {
 
 export type TouchTarget =
   | { kind: 'palette'; type: ElementType }
-  | { kind: 'handle'; element: LayoutElement; corner: Corner }
+  /** A tap on a handle selects `elementBelow`, the control that the handle covers. */
+  | { kind: 'handle'; element: LayoutElement; corner: Corner; elementBelow: LayoutElement | undefined }
   | { kind: 'control'; element: LayoutElement }
   | { kind: 'background' };
 
@@ -110,7 +111,7 @@ export function findTouchTarget(
       : Infinity;
     const reach = Math.min(HANDLE_HIT_RADIUS_DP, controlDistance);
     const corner = CORNERS.find((other) => getDistance(point, getCornerPoint(selectionRect, other)) < reach);
-    if (corner) return { kind: 'handle', element: selectedElement, corner };
+    if (corner) return { kind: 'handle', element: selectedElement, corner, elementBelow: element };
   }
   return element ? { kind: 'control', element } : { kind: 'background' };
 }
