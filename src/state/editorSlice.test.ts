@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { createVirtualClock } from '../../dev/fakes/createVirtualClock';
 import { closeToRect, createElementAt } from '../../test/fixtures/createElementAt';
+import { createStoreFixture } from '../../test/fixtures/createStoreFixture';
 import { BINDINGS_BY_ELEMENT_TYPE, ELEMENT_TYPES } from '../model/bindings';
 import { convertFrameToRect, getReferenceShape, getReservedAreas } from '../model/editing/frames';
 import { createElement, duplicateElement } from '../model/editing/newElements';
@@ -13,7 +12,7 @@ import { elementSchema } from '../model/layoutSchema';
 import { PRESET_LAYOUTS } from '../model/presets';
 import { getGap } from '../model/shapes';
 
-import { createStore, type AppStore } from './createStore';
+import type { AppStore } from './createStore';
 import {
   elementAdded,
   elementRemoved,
@@ -35,7 +34,7 @@ import {
 const button = createElementAt({ x: 100, y: 60, width: 60, height: 60 });
 
 function openEditor(elements: LayoutElement[]): AppStore {
-  const store = createStore(createFakeServices(createVirtualClock()));
+  const { store } = createStoreFixture();
   store.dispatch(openDraft({ name: 'Fighter', elements }));
   return store;
 }

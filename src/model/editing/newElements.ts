@@ -17,6 +17,7 @@ const DEFAULT_SIZES: Record<ElementType, Size> = {
 const SCROLL_STRIP_SIZE: Size = { width: 56, height: 140 };
 
 const FREE_GAP_DP = 12;
+const EDGE_MARGIN_DP = 6;
 const SEARCH_STEP_DP = 20;
 
 /** The first binding that no element has yet, so that four new buttons are A, B, X and Y. */
@@ -31,10 +32,10 @@ function getPreferredCenter(binding: Binding): Point {
   return getCenter(classicElement ? getReferenceShape(classicElement) : CANVAS_RECT);
 }
 
-/** The coordinates in `0..max` that are a whole number of search steps from `origin`. */
+/** The coordinates that are a whole number of search steps from `origin`, and inside the margins of `0..max`. */
 function listSearchCoordinates(origin: number, max: number): number[] {
-  const first = origin % SEARCH_STEP_DP;
-  const count = Math.floor((max - first) / SEARCH_STEP_DP) + 1;
+  const first = origin - Math.floor((origin - EDGE_MARGIN_DP) / SEARCH_STEP_DP) * SEARCH_STEP_DP;
+  const count = Math.floor((max - EDGE_MARGIN_DP - first) / SEARCH_STEP_DP) + 1;
   return Array.from({ length: count }, (_, index) => first + index * SEARCH_STEP_DP);
 }
 

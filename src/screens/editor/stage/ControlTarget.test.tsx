@@ -1,11 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
-import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
-import { createVirtualClock } from '../../../../dev/fakes/createVirtualClock';
 import { closeToRect, createElementAt } from '../../../../test/fixtures/createElementAt';
+import { createStoreFixture } from '../../../../test/fixtures/createStoreFixture';
 import { convertFrameToRect } from '../../../model/editing/frames';
-import { createStore } from '../../../state/createStore';
 import { openDraft, selectSelectedElement } from '../../../state/editorSlice';
 
 import { ControlTarget } from './ControlTarget';
@@ -22,7 +20,7 @@ test.each([
   ['enlarge', { x: 94, y: 54, width: 92, height: 92 }],
   ['shrink', { x: 105.217, y: 65.217, width: 69.565, height: 69.565 }],
 ])('the accessibility action %s leaves the control selected at %j', async (actionName, expectedRect) => {
-  const store = createStore(createFakeServices(createVirtualClock()));
+  const { store } = createStoreFixture();
   store.dispatch(openDraft({ name: 'Fighter', elements: [button] }));
   const geometry = getStageGeometry({ width: 584, height: 308 });
   await render(

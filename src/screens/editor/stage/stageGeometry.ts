@@ -45,7 +45,7 @@ export function getStageGeometry({ width, height }: Size): StageGeometry {
   return {
     bounds: { x: 0, y: 0, width, height },
     canvas,
-    palette: { x: spacing.sm, y: paletteY, width: contentWidth, height: sizes.touchTarget },
+    palette: { x: canvas.x, y: paletteY, width: canvas.width, height: sizes.touchTarget },
     scale: canvas.width / CANVAS_RECT.width,
   };
 }
