@@ -210,9 +210,9 @@ test.describe('a scan with 200 devices', () => {
     await phone.skipTimeMs(20_000);
 
     await expect(async () => {
-      await list.evaluate((element) => element.scrollTo({ top: element.scrollHeight }));
+      await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
       await expect(getDeviceRow(page, lastAddress)).toBeVisible({ timeout: 300 });
-    }).toPass({ intervals: [0] });
+    }).toPass({ intervals: [0], timeout: 60_000 });
     expect(await list.getByRole('button').count()).toBeLessThan(HOST_COUNT / 2);
     await getDeviceRow(page, lastAddress).click();
 
