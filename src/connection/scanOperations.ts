@@ -16,7 +16,7 @@ export const AMBIGUITY_WINDOW_MS = 2000;
 /** Limits the renders that a busy scan causes. */
 const PUBLISH_INTERVAL_MS = 250;
 
-/** These TVs are not discoverable as hosts: they have to find the phone. */
+/** These TVs pair input devices from their own menu; see docs/pairing.md. */
 const HOST_PAIRING_BRANDS: readonly (DeviceBrand | undefined)[] = ['samsung', 'lg'];
 
 export function needsPairingFromHost({ isPaired, brand }: ListedDevice): boolean {

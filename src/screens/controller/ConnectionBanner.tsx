@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import type { ReactElement } from 'react';
@@ -6,10 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { FailedState } from '../../connection/connectionState';
-import { describeFailure } from '../../connection/describeFailure';
-import { useRuntime } from '../../runtime/useRuntime';
 import { selectConnection } from '../../state/connectionSlice';
-import { selectLastDevice } from '../../state/devicesSlice';
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Icon, type IconComponent } from '../../ui/Icon';
@@ -18,6 +14,9 @@ import { colors, radii, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { getFailureContent, RECONNECTING_MESSAGE } from '../shared/connection/statusContent';
 import { useRecoveryAction } from '../shared/connection/useRecoveryAction';
+import { useStartConnecting } from '../shared/connection/useStartConnecting';
+
+const MAX_CARD_WIDTH_DP = 420;
 
 function Pill({ icon, text, color }: { icon: IconComponent; text: string; color: string }): ReactElement {
   return (
@@ -31,8 +30,7 @@ function Pill({ icon, text, color }: { icon: IconComponent; text: string; color:
 }
 
 function FailureCard({ state }: { state: FailedState }): ReactElement {
-  const { icon, tone } = getFailureContent(state);
-  const { title, message } = describeFailure(state);
+  const { icon, tone, title, message } = getFailureContent(state);
   const action = useRecoveryAction(state.reason, 'Reconnect');
   return (
     <View role="status" style={styles.card}>
@@ -51,18 +49,16 @@ function FailureCard({ state }: { state: FailedState }): ReactElement {
 }
 
 function ConnectPill(): ReactElement {
-  const navigation = useNavigation();
-  const { connection } = useRuntime();
-  const lastDevice = useAppSelector(selectLastDevice);
+  const startConnecting = useStartConnecting();
   return (
     <Touchable
       aria-label="Not connected, trying the controls. Connect"
-      onPress={() => (lastDevice ? connection.connect(lastDevice) : navigation.navigate('DeviceScan'))}
+      onPress={startConnecting}
       style={styles.quietTarget}
     >
       <View style={styles.quietPill}>
         <Text variant="small" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          Just trying ·{' '}
+          Not connected ·{' '}
           <Text variant="small" color="accent">
             Connect
           </Text>
@@ -75,10 +71,15 @@ function ConnectPill(): ReactElement {
 type ConnectionBannerProps = {
   /** Offers Connect in place of the failure's card. */
   isFailureHidden?: boolean;
+  /** For a parent that already keeps clear of the system bars. */
+  isInsideSafeArea?: boolean;
 };
 
 /** Mount it after the surface that it covers. Only the banner itself takes touches. */
-export function ConnectionBanner({ isFailureHidden }: ConnectionBannerProps): ReactElement | null {
+export function ConnectionBanner({
+  isFailureHidden,
+  isInsideSafeArea,
+}: ConnectionBannerProps): ReactElement | null {
   const state = useAppSelector(selectConnection);
   const { top, right, bottom, left } = useSafeAreaInsets();
   if (state.status === 'connected') return null;
@@ -87,7 +88,11 @@ export function ConnectionBanner({ isFailureHidden }: ConnectionBannerProps): Re
   return (
     <View
       testID="connection-banner"
-      style={[styles.area, { top, right, bottom, left }, isIdle ? styles.bottomArea : styles.topArea]}
+      style={[
+        styles.area,
+        !isInsideSafeArea && { top, right, bottom, left },
+        isIdle ? styles.bottomArea : styles.topArea,
+      ]}
     >
       {isIdle && <ConnectPill />}
       {state.status === 'connecting' && (
@@ -101,11 +106,13 @@ export function ConnectionBanner({ isFailureHidden }: ConnectionBannerProps): Re
   );
 }
 
-const MAX_BANNER_WIDTH_DP = 420;
-
 const styles = StyleSheet.create({
   area: {
     position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
     alignItems: 'center',
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
@@ -124,7 +131,7 @@ const styles = StyleSheet.create({
   },
   card: {
     width: '100%',
-    maxWidth: MAX_BANNER_WIDTH_DP,
+    maxWidth: MAX_CARD_WIDTH_DP,
     gap: spacing.sm,
     padding: spacing.lg,
     borderWidth: 1,

@@ -6,7 +6,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ConnectionState } from '../../connection/connectionState';
 import { useRuntime } from '../../runtime/useRuntime';
 import { selectAvailability, selectConnection } from '../../state/connectionSlice';
-import { selectLastDevice } from '../../state/devicesSlice';
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
@@ -14,6 +13,7 @@ import { StatusChip } from '../../ui/StatusChip';
 import { spacing } from '../../ui/theme';
 import { RecoveryButton } from '../shared/connection/RecoveryButton';
 import { STATUS_CHIPS } from '../shared/connection/statusChips';
+import { useStartConnecting } from '../shared/connection/useStartConnecting';
 
 import { CurrentLayoutCard } from './CurrentLayoutCard';
 import { HomeStatus } from './HomeStatus';
@@ -25,7 +25,7 @@ function MainButton({ state }: { state: ConnectionState }): ReactElement {
   const navigation = useNavigation();
   const { connection } = useRuntime();
   const availability = useAppSelector(selectAvailability);
-  const lastDevice = useAppSelector(selectLastDevice);
+  const startConnecting = useStartConnecting();
 
   if (availability === 'unsupported' || availability === 'checking') {
     return <Button label="Connect" tone="primary" disabled />;
@@ -41,13 +41,7 @@ function MainButton({ state }: { state: ConnectionState }): ReactElement {
     case 'failed':
       return <RecoveryButton reason={state.reason} />;
     default:
-      return (
-        <Button
-          label="Connect"
-          tone="primary"
-          onPress={() => (lastDevice ? connection.connect(lastDevice) : navigation.navigate('DeviceScan'))}
-        />
-      );
+      return <Button label="Connect" tone="primary" onPress={startConnecting} />;
   }
 }
 

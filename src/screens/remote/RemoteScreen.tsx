@@ -17,7 +17,7 @@ export function RemoteScreen({ navigation }: StackScreenProps<'Remote'>): ReactE
           <DeviceChip />
         </View>
         <RemotePad direction="column" />
-        <ConnectionBanner />
+        <ConnectionBanner isInsideSafeArea />
       </View>
     </Screen>
   );
