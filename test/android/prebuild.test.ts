@@ -162,6 +162,22 @@ test("the splash screen and the window have the theme's background colour", () =
   assert.match(colorResources, new RegExp(`"activityBackground">${colors.background}<`));
 });
 
+test('the splash screen has light system bar icons under a light system theme', async () => {
+  const styles = await AndroidConfig.Resources.readResourcesXMLAsync({
+    path: getGeneratedPath('app/src/main/res/values/styles.xml'),
+  });
+  const items = AndroidConfig.Styles.getStylesGroupAsObject(styles, { name: 'Theme.App.SplashScreen' });
+
+  assert.equal(items?.['android:windowLightStatusBar'], 'false');
+  assert.equal(items?.['android:windowLightNavigationBar'], 'false');
+});
+
+test('night mode is on before the first activity starts', () => {
+  const source = readGeneratedFile('app/src/main/java/com/tvgamepad/app/MainApplication.kt');
+
+  assert.match(source, /super\.onCreate\(\)[^}]*setDefaultNightMode\([\w.]+MODE_NIGHT_YES\)/);
+});
+
 test('the launcher icon has a monochrome layer', () => {
   assert.match(readGeneratedFile('app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'), /<monochrome /);
 });
