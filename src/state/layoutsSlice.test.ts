@@ -31,6 +31,12 @@ test('lists the newest layout first', () => {
   expect(selectCustomLayoutNames(store.getState())).toEqual(['Racer', 'Fighter']);
 });
 
+test('orders layouts with the same creation time by name', () => {
+  const { store } = createStoreFixture({ layouts: [createCustomLayout('Fighter (2)'), fighter] });
+
+  expect(selectCustomLayoutNames(store.getState())).toEqual(['Fighter', 'Fighter (2)']);
+});
+
 test('changes only the name and the update time on a rename', () => {
   const { store, services } = createStoreFixture({ layouts: [fighter] });
 

@@ -18,7 +18,8 @@ type State = { layouts: LayoutsState; settings: Settings };
 export type LayoutContent = Pick<Layout, 'name' | 'elements'>;
 
 export const layoutsAdapter = createEntityAdapter<Layout>({
-  sortComparer: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  sortComparer: (first, second) =>
+    Date.parse(second.createdAt) - Date.parse(first.createdAt) || first.name.localeCompare(second.name),
 });
 
 export const layoutsSlice = createSlice({

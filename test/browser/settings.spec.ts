@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import appConfig from '../../app.json';
 import { SAVED_COMPUTER, SAVED_TV } from '../fixtures/devices';
 
-import { expect, getBounds, getPoint, test, type Phone, type TouchScreen } from './support';
+import { expect, getBounds, getPoint, test, type Phone } from './support';
 import { waitForFrames } from './support/createPhone';
 
 async function openSettings(page: Page, phone: Phone, options?: Parameters<Phone['open']>[0]): Promise<void> {
@@ -15,18 +15,17 @@ function getSlider(page: Page, label: string): Locator {
   return page.getByRole('slider', { name: label });
 }
 
-async function dragSliderToMaximum(slider: Locator, touchScreen: TouchScreen): Promise<void> {
-  await slider.scrollIntoViewIfNeeded();
-  // The scroll event follows a frame later, and would end a drag that had already begun.
-  await waitForFrames(slider.page());
-  await touchScreen.drag(slider, await getPoint(slider, { x: 1, y: 0.5 }));
+async function setSliderToMaximum(page: Page, label: string): Promise<void> {
+  const slider = getSlider(page, label);
+  const { width, height } = await getBounds(slider);
+  await slider.click({ position: { x: width - 1, y: height / 2 } });
 }
 
 function getSensorListenerCount(page: Page): Promise<number> {
   return page.evaluate(() => window.simulator.motionSensors.getListenerCount());
 }
 
-test('keeps every setting across a restart', async ({ page, phone, touchScreen }) => {
+test('keeps every setting across a restart', async ({ page, phone }) => {
   const maximumsByLabel = {
     'Button size': '150 %',
     'Stick dead zone': '30 %',
@@ -38,8 +37,7 @@ test('keeps every setting across a restart', async ({ page, phone, touchScreen }
   await page.getByRole('radio', { name: 'Heavy' }).click();
   await page.getByRole('switch', { name: 'Haptics' }).click();
   await page.getByRole('switch', { name: 'Keep screen on' }).click();
-  for (const label of Object.keys(maximumsByLabel))
-    await dragSliderToMaximum(getSlider(page, label), touchScreen);
+  for (const label of Object.keys(maximumsByLabel)) await setSliderToMaximum(page, label);
 
   await phone.restart();
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -62,11 +60,11 @@ test('plays a haptic strength when it is chosen', async ({ page, phone }) => {
 });
 
 test.describe('previews', () => {
-  test('resize the button with the button size', async ({ page, phone, touchScreen }) => {
+  test('resize the button with the button size', async ({ page, phone }) => {
     await openSettings(page, phone);
     const initialBounds = await getBounds(phone.getControl('A'));
 
-    await dragSliderToMaximum(getSlider(page, 'Button size'), touchScreen);
+    await setSliderToMaximum(page, 'Button size');
 
     await expect
       .poll(async () => (await getBounds(phone.getControl('A'))).width)
@@ -97,7 +95,7 @@ test.describe('previews', () => {
     await openSettings(page, phone, { settings: { pointerSpeed: 5 } });
     const initialTravel = await measureCursorTravel();
 
-    await dragSliderToMaximum(getSlider(page, 'Pointer speed'), touchScreen);
+    await setSliderToMaximum(page, 'Pointer speed');
 
     expect((await measureCursorTravel()) / initialTravel).toBeCloseTo(2, 1);
   });

@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Share2 from 'lucide-react-native/icons/share-2';
-import type { ReactElement } from 'react';
+import { useTransition, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
@@ -22,6 +22,7 @@ export function CustomSectionHeader({ onCreate }: { onCreate: () => void }): Rea
   const dispatch = useAppDispatch();
   const layouts = useAppSelector(selectCustomLayouts);
   const unreadableCount = useAppSelector(selectUnreadableLayoutCount);
+  const [isExporting, startExport] = useTransition();
 
   return (
     <View>
@@ -37,7 +38,9 @@ export function CustomSectionHeader({ onCreate }: { onCreate: () => void }): Rea
               icon={Share2}
               tone="plain"
               isCompact
-              onPress={() => void dispatch(exportLayouts(layouts, 'TV Gamepad layouts'))}
+              // The share sheet rejects a second request while one is open.
+              disabled={isExporting}
+              onPress={() => startExport(() => dispatch(exportLayouts(layouts, 'TV Gamepad layouts')))}
               style={styles.action}
             />
           )}

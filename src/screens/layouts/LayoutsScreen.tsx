@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Layout } from '../../model/layout';
 import { useAppDispatch } from '../../state/hooks';
 import { changeSettings } from '../../state/settingsSlice';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/theme';
 import { LayoutGrid } from '../layout-picker/LayoutGrid';
 
 import { CustomSectionHeader } from './CustomSectionHeader';
@@ -43,7 +45,16 @@ export function LayoutsScreen(): ReactElement {
   return (
     <Screen
       title="Layouts"
-      headerAction={<Button label="New layout" icon={Plus} tone="primary" isCompact onPress={createLayout} />}
+      headerAction={
+        <Button
+          label="New layout"
+          icon={Plus}
+          tone="primary"
+          isCompact
+          onPress={createLayout}
+          style={styles.newButton}
+        />
+      }
     >
       <LayoutGrid
         onSelect={playLayout}
@@ -57,3 +68,8 @@ export function LayoutsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for the title at 320 dp with large text.
+  newButton: { gap: spacing.xs, paddingLeft: spacing.md },
+});

@@ -8,7 +8,7 @@ const TRANSITION_TIMEOUT_MS = 400;
 /** Emulates Android's font scale, which a browser lacks. The result is a function that undoes it. */
 function scaleText(page: Page, textScale: number): Promise<JSHandle<() => void>> {
   return page.evaluateHandle((scale) => {
-    const textElements = [...document.querySelectorAll<HTMLElement>('#root *')].filter(
+    const textElements = [...document.querySelectorAll<HTMLElement>('body *')].filter(
       (element) =>
         element.matches('input, textarea') ||
         [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE),
