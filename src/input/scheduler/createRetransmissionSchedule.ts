@@ -1,5 +1,5 @@
 /** Measured from the report that carried a release. */
-export const RETRANSMISSION_DELAYS_MS = [50, 150, 400];
+const RETRANSMISSION_DELAYS_MS = [50, 150, 400];
 
 /** When one channel repeats its state, because Android discards reports under congestion. */
 export type RetransmissionSchedule = {
