@@ -103,6 +103,11 @@ export function selectSelectedElement({ editor }: State): LayoutElement | undefi
   return findElement(editor.present, editor.present.selectedElementId);
 }
 
+/** Returns a new array on each call; compare it with `shallowEqual`. */
+export function selectUnselectedElements({ editor: { present } }: State): LayoutElement[] {
+  return present.draft.elements.filter(({ id }) => id !== present.selectedElementId);
+}
+
 export function selectCanUndo({ editor }: State): boolean {
   return editor.past.length > 0;
 }

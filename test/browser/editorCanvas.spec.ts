@@ -1,12 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { countDuring, installCounters } from '../../bench/browser/counters';
 import { createElementAt } from '../fixtures/createElementAt';
 import { createCustomLayout, createFullLayouts } from '../fixtures/layouts';
 
 import { expect, getBounds, getPoint, test } from './support';
 import { waitForFrames } from './support/createPhone';
 import { getButton, getCanvasPoint, getElement, openEditor } from './support/editor';
-import { installWorkCounters, takeWorkCounts } from './support/workCounters';
 
 const SMALLEST_BUTTON = { x: 100, y: 60, width: 40, height: 18 };
 const STICK = { x: 500, y: 163, width: 120, height: 120 };
@@ -131,29 +131,67 @@ test.describe('on a 640 × 360 phone', () => {
 
 test.describe('with 24 controls', () => {
   test.beforeEach(async ({ page, phone }) => {
-    await installWorkCounters(page);
+    await installCounters(page);
     await phone.open({ layouts: createFullLayouts(1) });
     await openEditor(page, phone, 'Layout 1');
   });
 
-  test('moves draw one canvas, with no React commit and no Redux action', async ({ page, touchScreen }) => {
-    await takeWorkCounts(page);
+  /** The work that `action` causes. The editor's two canvases are the page's last. */
+  async function measureWork(page: Page, action: () => Promise<unknown>) {
+    await waitForFrames(page);
+    const { reactCommitCount, reduxActionCount, drawCounts } = await countDuring(page, async () => {
+      await action();
+      await waitForFrames(page);
+    });
+    const [isStaticLayerDrawn, isActiveLayerDrawn] = drawCounts.slice(-2).map((count) => count > 0);
+    return { hasReactCommit: reactCommitCount > 0, reduxActionCount, isStaticLayerDrawn, isActiveLayerDrawn };
+  }
+
+  test('selecting a control renders, dispatches and draws both layers', async ({ page, touchScreen }) => {
+    const work = await measureWork(page, async () => {
+      await touchScreen.press(getElement(page, 'A').first());
+      await page.getByRole('radio', { name: 'Turbo' }).waitFor();
+    });
+
+    expect(work).toEqual({
+      hasReactCommit: true,
+      reduxActionCount: 1,
+      isStaticLayerDrawn: true,
+      isActiveLayerDrawn: true,
+    });
+  });
+
+  test('60 moves draw only the active layer, with no React commit and no Redux action', async ({
+    page,
+    touchScreen,
+  }) => {
     const finger = await touchScreen.press(getElement(page, 'A').first());
     await page.getByRole('radio', { name: 'Turbo' }).waitFor();
-    await waitForFrames(page);
-    // Selecting does all three kinds of work, which shows that the counters see them.
-    const selectionCounts = await takeWorkCounts(page);
-    expect(selectionCounts).toMatchObject({ reduxActionCount: 1, drawnCanvasCount: 2 });
-    expect(selectionCounts.reactCommitCount).toBeGreaterThan(0);
 
-    await finger.moveBy({ x: 300, y: 120 }, 60);
-    await waitForFrames(page);
+    const work = await measureWork(page, () => finger.moveBy({ x: 300, y: 120 }, 60));
 
-    expect(await takeWorkCounts(page)).toEqual({
-      reactCommitCount: 0,
+    expect(work).toEqual({
+      hasReactCommit: false,
       reduxActionCount: 0,
-      drawnCanvasCount: 1,
+      isStaticLayerDrawn: false,
+      isActiveLayerDrawn: true,
     });
+  });
+
+  test('the release is one Redux action, and does not redraw the other controls', async ({
+    page,
+    touchScreen,
+  }) => {
+    const finger = await touchScreen.press(getElement(page, 'A').first());
+    await finger.moveBy({ x: 300, y: 120 });
+    await page.getByRole('radio', { name: 'Turbo' }).waitFor();
+
+    const work = await measureWork(page, async () => {
+      await finger.lift();
+      await expect(getButton(page, 'Undo')).toBeEnabled();
+    });
+
+    expect(work).toMatchObject({ reduxActionCount: 1, isStaticLayerDrawn: false });
   });
 
   test('the palette says that the layout is full', async ({ page }) => {

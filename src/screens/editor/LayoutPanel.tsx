@@ -10,12 +10,12 @@ import { useAppDispatch } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
+import { colors, spacing } from '../../ui/theme';
 
 const TIPS = [
-  { icon: Pointer, text: 'Tap a control to choose what it sends.' },
-  { icon: Move, text: 'Drag it to move it. It lines up with the rest.' },
-  { icon: Scaling, text: 'Drag a corner to change its size.' },
+  { icon: Pointer, text: 'Tap a control to set it up.' },
+  { icon: Move, text: 'Drag it to move it.' },
+  { icon: Scaling, text: 'Drag a corner to resize it.' },
 ];
 
 /** Takes the inspector's position while no control is selected. */
@@ -50,8 +50,8 @@ export function LayoutPanel({ hasElements }: { hasElements: boolean }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  tips: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingTop: spacing.lg },
+  tips: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
   tip: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tipText: { flex: 1 },
-  footer: { gap: spacing.sm, padding: spacing.sm },
+  footer: { gap: spacing.sm, padding: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
 });

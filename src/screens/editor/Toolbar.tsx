@@ -60,7 +60,7 @@ export function Toolbar({
       <Text
         variant="small"
         color={elementCount < MAX_ELEMENT_COUNT ? 'secondaryText' : 'warning'}
-        maxFontSizeMultiplier={1}
+        maxFontSizeMultiplier={1.3}
         style={styles.count}
       >
         {`${elementCount} of ${MAX_ELEMENT_COUNT} controls`}

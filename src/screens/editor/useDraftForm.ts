@@ -8,6 +8,9 @@ import { saveLayout, type LayoutContent } from '../../state/layoutsSlice';
 
 import { getElementCountError, getElementErrors, validateDraft, type ElementErrors } from './validateDraft';
 
+/** One instance, so that an edit of a valid draft does not redraw the other controls. */
+const NO_ELEMENT_ERRORS: ReadonlyMap<string, ElementErrors> = new Map();
+
 type DraftFormOptions = {
   draft: LayoutContent;
   layoutId: string | undefined;
@@ -53,7 +56,7 @@ export function useDraftForm({ draft, layoutId, otherNames, onSaved }: DraftForm
       if (hasTriedToSave && binding) shownErrors.set(id, { label, binding });
       else if (label) shownErrors.set(id, { label });
     });
-    return shownErrors;
+    return shownErrors.size > 0 ? shownErrors : NO_ELEMENT_ERRORS;
   }, [values.elements, errors, hasTriedToSave]);
 
   async function save(): Promise<void> {

@@ -46,7 +46,13 @@ export function Palette({ rect, isFull, onAdd }: PaletteProps): ReactElement {
           style={[styles.item, isFull && styles.unavailable]}
         >
           <Icon icon={ICONS[type]} size={20} />
-          <Text variant="small" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="small"
+            color="secondaryText"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.name}
+          >
             {TYPE_NAMES[type]}
           </Text>
         </Touchable>
@@ -58,5 +64,6 @@ export function Palette({ rect, isFull, onAdd }: PaletteProps): ReactElement {
 const styles = StyleSheet.create({
   palette: { flexDirection: 'row', borderRadius: radii.tile, backgroundColor: colors.surface },
   item: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radii.tile },
+  name: { letterSpacing: -0.2 },
   unavailable: { opacity: 0.4 },
 });

@@ -3,13 +3,19 @@ import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 
 import type { ControlFonts } from '../../../controls/ControlFonts';
 import { useTouchForwarding } from '../../../controls/useTouchForwarding';
 import { MAX_ELEMENT_COUNT, type LayoutElement } from '../../../model/layout';
 import { usePlayHaptic } from '../../../runtime/usePlayHaptic';
-import { elementAdded, elementSelected, frameChanged } from '../../../state/editorSlice';
-import { useAppDispatch } from '../../../state/hooks';
+import {
+  elementAdded,
+  elementSelected,
+  frameChanged,
+  selectUnselectedElements,
+} from '../../../state/editorSlice';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { colors } from '../../../ui/theme';
 import type { ElementActions } from '../useElementActions';
 import type { ElementErrors } from '../validateDraft';
@@ -45,6 +51,7 @@ export function StageContent({
   elementActions,
 }: StageProps & { geometry: StageGeometry; fonts: ControlFonts }): ReactElement {
   const dispatch = useAppDispatch();
+  const staticElements = useAppSelector(selectUnselectedElements, shallowEqual);
   const playHaptic = usePlayHaptic();
   const [session] = useState(createDragSession);
   const gesture = useTouchForwarding(session.handleTouches);
@@ -57,11 +64,9 @@ export function StageContent({
   );
 
   const staticLayer = useMemo(() => {
-    const staticElements = elements.filter((element) => element !== selectedElement);
-    return (
-      <Picture picture={createPicture((canvas) => drawStaticLayer(canvas, staticElements, drawContext))} />
-    );
-  }, [elements, selectedElement, drawContext]);
+    const picture = createPicture((canvas) => drawStaticLayer(canvas, staticElements, drawContext));
+    return <Picture picture={picture} />;
+  }, [staticElements, drawContext]);
 
   const activeLayer = useMemo(() => <Picture picture={activePicture} />, [activePicture]);
 

@@ -34,6 +34,24 @@ test('the handles of a control in the corner of the canvas stay on the stage', (
   expect(Math.min(rect.x, rect.y)).toBeGreaterThanOrEqual(HANDLE_RADIUS_DP);
 });
 
+describe('with the smallest control selected at the bottom of a canvas that reaches the palette', () => {
+  const wideGeometry = getStageGeometry({ width: 584, height: 308 });
+  const selected = { ...smallest, y: 1 - smallest.h };
+  const handle = getCornerPoint(getSelectionRect(selected, wideGeometry), { x: 1, y: 1 });
+
+  test('a touch just below a handle resizes', () => {
+    const point = { x: handle.x, y: handle.y + 10 };
+
+    expect(findTouchTarget(point, wideGeometry, [selected], selected).kind).toBe('handle');
+  });
+
+  test('a touch on the middle of the palette adds a control', () => {
+    const point = { x: handle.x, y: getCenter(wideGeometry.palette).y };
+
+    expect(findTouchTarget(point, wideGeometry, [selected], selected).kind).toBe('palette');
+  });
+});
+
 test("a neighbour beside the selected control's handle can be selected", () => {
   const selected = createElementAt({ x: 650, y: 200, width: 56, height: 56 });
   const neighbor = createElementAt({ x: 704, y: 146, width: 56, height: 56 });

@@ -50,8 +50,8 @@ export function getStageGeometry({ width, height }: Size): StageGeometry {
   };
 }
 
-/** The rectangle around `element` whose corners are the resize handles. */
-export function getSelectionRect(element: LayoutElement, { bounds, canvas }: StageGeometry): Rect {
+/** The rectangle around `element` whose corners are the resize handles. It stays on the stage, above the palette. */
+export function getSelectionRect(element: LayoutElement, { bounds, canvas, palette }: StageGeometry): Rect {
   const rect = convertFrameToRect(element, canvas);
   const center = getCenter(rect);
   const width = Math.max(rect.width + 2 * SELECTION_PADDING_DP, MIN_SELECTION_SIZE_DP);
@@ -62,7 +62,7 @@ export function getSelectionRect(element: LayoutElement, { bounds, canvas }: Sta
       x: HANDLE_RADIUS_DP,
       y: HANDLE_RADIUS_DP,
       width: bounds.width - 2 * HANDLE_RADIUS_DP,
-      height: bounds.height - 2 * HANDLE_RADIUS_DP,
+      height: palette.y - HANDLE_RADIUS_DP - SELECTION_PADDING_DP,
     },
   );
 }
@@ -93,25 +93,31 @@ function findPaletteType(point: Point, palette: Rect): ElementType | undefined {
   return ELEMENT_TYPES[Math.floor(((point.x - palette.x) / palette.width) * ELEMENT_TYPES.length)];
 }
 
-/** Where a handle and a control both are in reach, the one whose centre is nearer to `point` wins. */
+function findCorner(point: Point, selectionRect: Rect, maxDistance: number): Corner | undefined {
+  const reach = Math.min(HANDLE_HIT_RADIUS_DP, maxDistance);
+  return CORNERS.find((corner) => getDistance(point, getCornerPoint(selectionRect, corner)) < reach);
+}
+
+/** A handle wins over a control or the palette where `point` is nearer to it than to their centre. */
 export function findTouchTarget(
   point: Point,
   geometry: StageGeometry,
   elements: readonly LayoutElement[],
   selectedElement: LayoutElement | undefined,
 ): TouchTarget {
-  const type = findPaletteType(point, geometry.palette);
-  if (type) return { kind: 'palette', type };
+  const { canvas, palette } = geometry;
+  const type = findPaletteType(point, palette);
+  const element = type ? undefined : findControl(point, elements, canvas);
 
-  const element = findControl(point, elements, geometry.canvas);
   if (selectedElement) {
-    const selectionRect = getSelectionRect(selectedElement, geometry);
+    const paletteDistance = Math.abs(getCenter(palette).y - point.y);
     const controlDistance = element
-      ? getDistance(point, getCenter(convertFrameToRect(element, geometry.canvas)))
+      ? getDistance(point, getCenter(convertFrameToRect(element, canvas)))
       : Infinity;
-    const reach = Math.min(HANDLE_HIT_RADIUS_DP, controlDistance);
-    const corner = CORNERS.find((other) => getDistance(point, getCornerPoint(selectionRect, other)) < reach);
+    const selectionRect = getSelectionRect(selectedElement, geometry);
+    const corner = findCorner(point, selectionRect, Math.min(paletteDistance, controlDistance));
     if (corner) return { kind: 'handle', element: selectedElement, corner, elementBelow: element };
   }
+  if (type) return { kind: 'palette', type };
   return element ? { kind: 'control', element } : { kind: 'background' };
 }
