@@ -10,7 +10,7 @@ async function saveAndPlay(page: Page, phone: Phone): Promise<void> {
   await phone.rotate('portrait');
   await page.getByRole('tab', { name: 'Play' }).click();
   await phone.connectToTv();
-  await phone.pickLayout('Mixed,');
+  await phone.pickLayout('Mixed');
 }
 
 test.beforeEach(async ({ page, phone }) => {

@@ -11,16 +11,13 @@ import {
   openEditor,
   tapPaletteItems,
 } from './support/editor';
+import { getLayoutCard } from './support/layoutsTab';
 
 /** What a landscape keyboard leaves of a phone's screen. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 640, height: 130 };
 
 function getToasts(page: Page): Promise<string[]> {
   return page.evaluate(() => window.simulator.shownToasts);
-}
-
-function getLayoutCard(page: Page, name: string) {
-  return page.getByRole('button', { name: new RegExp(`^${name},`) });
 }
 
 test('acceptance check 8: a new layout is listed, can be picked and survives a restart', async ({
