@@ -13,8 +13,8 @@ export const SCAN_DURATION_MS = 20_000;
 export const NAME_SEARCH_TIMEOUT_MS = 60_000;
 /** How long a second device with the same name has to appear before the first one is connected. */
 export const AMBIGUITY_WINDOW_MS = 2000;
-/** Limits the renders that a busy scan causes. */
-const PUBLISH_INTERVAL_MS = 250;
+/** The list is read at this interval instead of at each result, which limits the renders of a busy scan. */
+const LIST_CHECK_INTERVAL_MS = 250;
 
 /** These TVs pair input devices from their own menu; see docs/pairing.md. */
 const HOST_PAIRING_BRANDS: readonly (DeviceBrand | undefined)[] = ['samsung', 'lg'];
@@ -23,19 +23,19 @@ export function needsPairingFromHost({ isPaired, brand }: ListedDevice): boolean
   return !isPaired && HOST_PAIRING_BRANDS.includes(brand);
 }
 
-/** Scans into `list`, and calls `shouldStop` at every interval. */
+/** Scans into `list` for `durationMs`, or until `onInterval` calls `stopScan`. */
 async function fillList(
   context: OperationContext,
   list: DeviceList,
   durationMs: number,
-  shouldStop: () => boolean,
+  onInterval: (stopScan: () => void) => void,
 ): Promise<void> {
   const { hidDevice, clock } = context;
   await waitFor<void>(context, durationMs, (resolve) => {
-    let timer = clock.startTimer(PUBLISH_INTERVAL_MS, handleInterval);
+    let timer = clock.startTimer(LIST_CHECK_INTERVAL_MS, handleInterval);
     function handleInterval(): void {
-      timer = clock.startTimer(PUBLISH_INTERVAL_MS, handleInterval);
-      if (shouldStop()) resolve();
+      timer = clock.startTimer(LIST_CHECK_INTERVAL_MS, handleInterval);
+      onInterval(resolve);
     }
     return [hidDevice.scan(durationMs, list.addResult), { remove: () => timer.remove() }];
   });
@@ -50,10 +50,7 @@ export async function scanForDevices(
   context.setState({ status: 'scanning', device: null, search: { method: 'scan', endTimeMs } });
   publishEntries(list.getEntries());
 
-  await fillList(context, list, SCAN_DURATION_MS, () => {
-    publishEntries(list.getEntries());
-    return false;
-  });
+  await fillList(context, list, SCAN_DURATION_MS, () => publishEntries(list.getEntries()));
 
   list.appendUnnamedDevices();
   publishEntries(list.getEntries());
@@ -98,10 +95,10 @@ async function connectByName(
   });
 
   let firstMatchTimeMs: number | undefined;
-  await fillList(context, list, NAME_SEARCH_TIMEOUT_MS, () => {
-    if (list.findBluetoothDevicesByName(name).length === 0) return false;
+  await fillList(context, list, NAME_SEARCH_TIMEOUT_MS, (stopScan) => {
+    if (list.findBluetoothDevicesByName(name).length === 0) return;
     firstMatchTimeMs ??= clock.getTimeMs();
-    return clock.getTimeMs() - firstMatchTimeMs >= AMBIGUITY_WINDOW_MS;
+    if (clock.getTimeMs() - firstMatchTimeMs >= AMBIGUITY_WINDOW_MS) stopScan();
   });
 
   const candidates = list.findBluetoothDevicesByName(name);

@@ -22,7 +22,7 @@ function Pill({ icon, text, color }: { icon: IconComponent; text: string; color:
   return (
     <View role="status" style={[styles.pill, { backgroundColor: color }]}>
       <Icon icon={icon} size={20} />
-      <Text variant="heading" numberOfLines={1} style={styles.shrinking}>
+      <Text variant="heading" numberOfLines={2} style={styles.shrinking}>
         {text}
       </Text>
     </View>
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
   card: {

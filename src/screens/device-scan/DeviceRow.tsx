@@ -54,7 +54,7 @@ export const DeviceRow = memo(function DeviceRow({
   const details = [
     getSource(device),
     name === null && address,
-    hasDuplicateName && address?.slice(-ADDRESS_SUFFIX_LENGTH),
+    hasDuplicateName && address !== null && `address …${address.slice(-ADDRESS_SUFFIX_LENGTH)}`,
     lastConnectedAt !== null && `played ${formatLastPlayed(lastConnectedAt, getDate())}`,
   ].filter(Boolean);
   const signal = signalLevel !== null && `signal ${signalLevel} of ${MAX_SIGNAL_LEVEL}`;

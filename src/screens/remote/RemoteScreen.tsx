@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StackScreenProps } from '../../navigation/routes';
+import { selectConnection } from '../../state/connectionSlice';
+import { useAppSelector } from '../../state/hooks';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
 import { ConnectionBanner } from '../controller/ConnectionBanner';
@@ -10,10 +12,11 @@ import { DeviceChip } from '../shared/connection/DeviceChip';
 import { RemotePad } from './RemotePad';
 
 export function RemoteScreen({ navigation }: StackScreenProps<'Remote'>): ReactElement {
+  const isConnected = useAppSelector(selectConnection).status === 'connected';
   return (
     <Screen title="TV remote" onBack={() => navigation.goBack()}>
       <View style={styles.content}>
-        <View style={styles.device}>
+        <View aria-hidden={!isConnected} style={[styles.device, !isConnected && styles.behindBanner]}>
           <DeviceChip />
         </View>
         <RemotePad direction="column" />
@@ -26,4 +29,5 @@ export function RemoteScreen({ navigation }: StackScreenProps<'Remote'>): ReactE
 const styles = StyleSheet.create({
   content: { flex: 1, justifyContent: 'space-evenly' },
   device: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  behindBanner: { opacity: 0 },
 });
