@@ -39,6 +39,8 @@ export default defineConfig({
         '--disable-component-update',
         '--disable-sync',
         '--disable-quic',
+        // Hinting distorts letter spacing, which Android does not.
+        '--font-render-hinting=none',
       ],
     },
   },

@@ -29,7 +29,10 @@ export function createFakeBluetooth(clock: Clock, options: FakeBluetoothOptions 
   const recorder = createReportRecorder(environment);
   const acl = createFakeAcl(environment);
   const bonding = createFakeBonding(environment, acl);
-  const channel = createFakeChannel(environment, acl, recorder.releaseAll);
+  const channel = createFakeChannel(environment, acl, {
+    onOpen: recorder.deliverHeldReport,
+    onClose: recorder.releaseAll,
+  });
   const profile = createFakeProfile(environment, channel, recorder.setDescriptor);
 
   const repliesByReportId = new Map<number, number[]>();

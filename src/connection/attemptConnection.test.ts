@@ -220,3 +220,29 @@ test('removing the task releases everything', async () => {
 
   expect(bluetooth.getStatus()).toMatchObject(RELEASED);
 });
+
+describe('after a cancellation', () => {
+  test('during registration, the phone ends unregistered', async () => {
+    const { connection, bluetooth, advanceByMs } = await createConnectionFixture({ hosts: [PAIRED_TV] });
+    connection.connect(createSavedDevice(PAIRED_TV));
+    await advanceByMs(10);
+
+    connection.disconnect();
+    await advanceByMs(1000);
+
+    expect(bluetooth.getStatus().isRegistered).toBe(false);
+  });
+
+  test('with a host out of reach, the next attempt waits for the slow unregistration', async () => {
+    const hosts = [{ ...PAIRED_TV, isBluetoothOn: false }];
+    const { connection, bluetooth, advanceByMs, connectTo } = await createConnectionFixture({ hosts });
+    await connectTo(PAIRED_TV);
+    connection.disconnect();
+    bluetooth.updateHost(PAIRED_TV.address, { isBluetoothOn: true });
+
+    await connectTo(PAIRED_TV);
+    await advanceByMs(ATTEMPT_DURATION_MS);
+
+    expect(connection.getState().status).toBe('connected');
+  });
+});

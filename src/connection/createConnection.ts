@@ -104,7 +104,10 @@ export function createConnection({
     const state = runner.getState();
     if (state.status !== 'failed') return;
     if (!activity.isInForeground() || availabilityMonitor.getAvailability() !== 'ready') return;
-    if (isBlocker(state.reason) || (state.reason === 'linkLost' && hasFailedInBackground)) retry();
+    // In the background without the service, Android rejects a registration as if the profile were busy.
+    const isBackgroundFailure =
+      hasFailedInBackground && (state.reason === 'linkLost' || state.reason === 'profileBusy');
+    if (isBlocker(state.reason) || isBackgroundFailure) retry();
   }
 
   function handleBondLoss({ address }: { address: string }): void {

@@ -106,6 +106,19 @@ describe('a network device', () => {
     expect(connection.getState()).toMatchObject({ status: 'connected', device: { id: BEDROOM_TV.address } });
   });
 
+  test('whose name appears while the screen is locked connects when the app returns', async () => {
+    const { selectFromScan, connection, bluetooth, activity, advanceByMs } = await createConnectionFixture();
+    await selectFromScan(BEDROOM_TV);
+    activity.setForeground(false);
+    bluetooth.updateHost(BEDROOM_TV.address, { isDiscoverable: true });
+    await advanceByMs(NAME_MATCH_DURATION_MS);
+
+    activity.setForeground(true);
+    await advanceByMs(ATTEMPT_DURATION_MS);
+
+    expect(connection.getState().status).toBe('connected');
+  });
+
   test('whose announced address is wrong is matched by name', async () => {
     const host = { ...HIDDEN_TV, address: '02:00:00:00:00:0A' };
     const { selectFromScan, connection, bluetooth, advanceByMs } = await createConnectionFixture({

@@ -41,6 +41,11 @@ export type ReportScheduler = {
   releaseAll(): void;
   /** For a link that went up or down: discards everything unsent and assumes that the host holds nothing. */
   reset(): void;
+  /**
+   * For a link that went up, after `reset`. Android keeps a report that was sent as the previous link dropped,
+   * and delivers it on this one. Sending the state of the last report's type again releases what it holds.
+   */
+  retransmitLastReportType(): void;
 };
 
 type ScheduledChannel = {
@@ -68,6 +73,7 @@ export function createReportScheduler(sender: ReportSender, clock: Clock): Repor
     digitalDueTimeMs: Infinity,
     analogDueTimeMs: Infinity,
   }));
+  let lastSentEntry: ScheduledChannel | null = null;
   let intervalEndTimeMs = -Infinity;
   let timer: Subscription | null = null;
   let timerDueTimeMs = Infinity;
@@ -112,6 +118,7 @@ export function createReportScheduler(sender: ReportSender, clock: Clock): Repor
     updateDueTimes(timeMs);
     entries.splice(entries.indexOf(entry), 1);
     entries.push(entry);
+    lastSentEntry = entry;
   }
 
   function sendRetransmission(timeMs: number): void {
@@ -193,6 +200,10 @@ export function createReportScheduler(sender: ReportSender, clock: Clock): Repor
         channel.reset();
         retransmissions.reset();
       }
+      handleChange();
+    },
+    retransmitLastReportType() {
+      lastSentEntry?.retransmissions.recordRelease(clock.getTimeMs());
       handleChange();
     },
   };

@@ -31,7 +31,10 @@ export function createRuntime(services: Services): Runtime {
     getSavedDevices: () => selectSavedDevices(store.getState()),
   });
 
-  hidDevice.onState(() => reportScheduler.reset());
+  hidDevice.onState((linkState) => {
+    reportScheduler.reset();
+    if (linkState === 'connected') reportScheduler.retransmitLastReportType();
+  });
   bindConnectionToStore(connection, store);
   notifyConnectionChanges(connection, services);
 

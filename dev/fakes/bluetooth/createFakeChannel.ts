@@ -29,7 +29,13 @@ export type FakeChannel = {
   setBootProtocol(isBootProtocol: boolean): void;
 };
 
-export function createFakeChannel(environment: Environment, acl: FakeAcl, onClose: () => void): FakeChannel {
+type ChannelCallbacks = { onOpen(channel: ChannelState): void; onClose(): void };
+
+export function createFakeChannel(
+  environment: Environment,
+  acl: FakeAcl,
+  { onOpen, onClose }: ChannelCallbacks,
+): FakeChannel {
   const { clock, events, phone } = environment;
   const timers = createTimerGroup(clock);
   const channel: ChannelState = {
@@ -43,6 +49,7 @@ export function createFakeChannel(environment: Environment, acl: FakeAcl, onClos
     channel.address = address;
     channel.state = state;
     events.emit('onConnectionStateChanged', { address, state });
+    if (state === 'connected') onOpen(channel);
   }
 
   function close(): void {

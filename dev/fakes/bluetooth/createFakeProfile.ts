@@ -26,14 +26,16 @@ export type FakeProfile = {
 };
 
 export function createFakeProfile(
-  { clock, events, phone }: Environment,
+  { clock, events, phone, hostsByAddress }: Environment,
   channel: FakeChannel,
   onRegister: (descriptor: Uint8Array) => void,
 ): FakeProfile {
   const proxyTimers = createTimerGroup(clock);
   const registrationTimers = createTimerGroup(clock);
   let proxyState: 'unrequested' | 'requested' | 'open' = 'unrequested';
-  let registrationState: 'none' | 'pending' | 'registered' = 'none';
+  let registrationState: 'none' | 'pending' | 'registered' | 'closing' = 'none';
+  // Android accepts `unregisterApp` once for each `registerApp`, whether or not the stack can act on it.
+  let canUnregister = false;
   let notificationTitle: string | null = null;
 
   function hasForegroundImportance(): boolean {
@@ -57,17 +59,31 @@ export function createFakeProfile(
     proxyTimers.cancelAll();
     removeRegistration();
     if (proxyState !== 'open') return;
-    // Android binds the proxy again by itself when Bluetooth returns.
-    proxyState = 'requested';
+    // The Kotlin module closes the proxy, so it returns only after another `openProfile`.
+    proxyState = 'unrequested';
     events.emit('onProfileStateChanged', { isOpen: false });
   }
 
-  function removeRegistration(): boolean {
-    if (registrationState === 'none') return false;
+  function removeRegistration(): void {
+    if (registrationState === 'none') return;
     registrationTimers.cancelAll();
     registrationState = 'none';
     channel.close();
     events.emit('onAppStatusChanged', { isRegistered: false });
+  }
+
+  function unregisterApp(): boolean {
+    if (!canUseProxy() || !canUnregister || registrationState === 'none') return false;
+    canUnregister = false;
+    // The stack ignores the request until it has completed the registration.
+    if (registrationState !== 'registered') return true;
+    const { address, state } = channel.getState();
+    if (address !== null && state !== 'disconnected' && !hostsByAddress.get(address)?.isBluetoothOn) {
+      registrationState = 'closing';
+      registrationTimers.start(DELAYS_MS.unregistrationWithoutHost, removeRegistration);
+    } else {
+      removeRegistration();
+    }
     return true;
   }
 
@@ -84,6 +100,7 @@ export function createFakeProfile(
         scheduleProxyDelivery();
       },
       registerApp(descriptor) {
+        canUnregister = true;
         const isProfileInUse = registrationState !== 'none' || phone.isProfileHeldByOtherApp;
         if (!canUseProxy() || isProfileInUse || !hasForegroundImportance()) return false;
         registrationState = 'pending';
@@ -94,7 +111,7 @@ export function createFakeProfile(
         });
         return !phone.hasFalseRegisterResult;
       },
-      unregisterApp: () => canUseProxy() && removeRegistration(),
+      unregisterApp,
       connect(address) {
         if (!canUseProxy() || registrationState !== 'registered') return false;
         channel.connect(address);

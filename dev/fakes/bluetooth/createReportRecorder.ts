@@ -16,6 +16,8 @@ export type ReportRecorder = {
   setDescriptor(descriptor: Uint8Array): void;
   getDescriptor(): number[];
   recordReport(address: string, reportId: number, payload: Uint8Array, channel: ChannelState): void;
+  /** Android keeps the last report that found the channel closed, and sends it when the next one opens. */
+  deliverHeldReport(channel: ChannelState): void;
   releaseAll(): void;
   getTvState(): TvState;
 };
@@ -27,6 +29,13 @@ export function createReportRecorder({ clock, phone }: Environment): ReportRecor
   const sentReports: SentReport[] = [];
   let descriptorBytes: number[] = [];
   let decoder: ReportDecoder | null = null;
+  let heldReport: ReceivedReport | null = null;
+
+  function deliverReport(report: ReceivedReport, channel: ChannelState): void {
+    reports.push(report);
+    if (channel.isBootProtocol && !BOOT_REPORT_IDS.includes(report.reportId)) return;
+    decoder?.decodeReport(report.reportId, Uint8Array.from(report.payloadBytes));
+  }
 
   return {
     reports,
@@ -40,10 +49,13 @@ export function createReportRecorder({ clock, phone }: Environment): ReportRecor
     recordReport(address, reportId, payload, channel) {
       const report = { timeMs: clock.getTimeMs(), reportId, payloadBytes: Array.from(payload) };
       sentReports.push({ ...report, address });
-      if (channel.state !== 'connected' || channel.address !== address || phone.isCongested) return;
-      reports.push(report);
-      if (!channel.isBootProtocol || BOOT_REPORT_IDS.includes(reportId))
-        decoder?.decodeReport(reportId, payload);
+      if (channel.address !== address || phone.isCongested) return;
+      if (channel.state === 'connected') deliverReport(report, channel);
+      else if (channel.state === 'disconnected') heldReport = report;
+    },
+    deliverHeldReport(channel) {
+      if (heldReport) deliverReport({ ...heldReport, timeMs: clock.getTimeMs() }, channel);
+      heldReport = null;
     },
     releaseAll: () => decoder?.releaseAll(),
     getTvState: () => decoder?.getState() ?? INITIAL_TV_STATE,

@@ -3,6 +3,8 @@ export const DELAYS_MS = {
   systemDialog: 300,
   profileProxy: 50,
   registration: 50,
+  /** An unregistration waits for the HID channel to close, which takes this long with a host out of reach. */
+  unregistrationWithoutHost: 4_000,
   inquiry: 12_000,
   /** An inquiry and a network discovery look for new hosts at this interval. */
   discoveryInterval: 400,
