@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.divider,
   },
   filledTrack: { height: '100%', backgroundColor: colors.accent },
-  slider: { height: sizes.touchTarget },
+  // This styles a wrapper. Only as a row does it stretch the native slider, which takes the touches, to its height.
+  slider: { flexDirection: 'row', height: sizes.touchTarget },
 });
