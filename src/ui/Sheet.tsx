@@ -26,6 +26,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the navigation bar, for which the sheet already has padding.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.window, { paddingTop: insets.top + spacing.xl }]}
       >
         <Scrim onPress={onClose} />
