@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useBackListener } from '../services/useBackListener';
 
+import { SafeArea } from './SafeArea';
 import { Scrim } from './Scrim';
 import { colors, radii, spacing } from './theme';
 
@@ -32,23 +32,24 @@ export function Overlay({
   return (
     <View style={StyleSheet.absoluteFill}>
       <Scrim isClear={isScrimClear} onPress={onClose} />
-      <SafeAreaView pointerEvents="box-none" style={[styles.area, styles[placement]]}>
+      <SafeArea pointerEvents="box-none" style={[styles.area, styles[placement]]}>
         <View role="dialog" style={[styles.panel, panelStyle]}>
           {children}
         </View>
-      </SafeAreaView>
+      </SafeArea>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
-  center: { justifyContent: 'center' },
-  side: { justifyContent: 'flex-end' },
+  // A column: in a row, Yoga would stretch a panel that contains a scroll view to the full height.
+  area: { flex: 1, justifyContent: 'center', margin: spacing.sm },
+  center: { alignItems: 'center' },
+  side: { alignItems: 'flex-end' },
   panel: {
     flexShrink: 1,
     width: 380,
-    maxHeight: '100%',
+    maxWidth: '100%',
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.divider,

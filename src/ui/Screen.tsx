@@ -1,9 +1,9 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { SafeArea } from './SafeArea';
 import { Text } from './Text';
 import { colors, sizes, spacing } from './theme';
 
@@ -20,7 +20,7 @@ type ScreenProps = {
 /** The frame of a portrait screen. Put the content in a `ScreenScrollView` or in a list. */
 export function Screen({ title, onBack, headerAction, footer, children }: ScreenProps): ReactElement {
   return (
-    <SafeAreaView edges={onBack ? undefined : ['top', 'left', 'right']} style={styles.screen}>
+    <SafeArea isBottomInsetIgnored={!onBack} style={styles.screen}>
       <View style={styles.column}>
         <View style={styles.header}>
           {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} style={styles.backButton} />}
@@ -32,7 +32,7 @@ export function Screen({ title, onBack, headerAction, footer, children }: Screen
         {children}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </SafeAreaView>
+    </SafeArea>
   );
 }
 

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { LayoutElement } from '../../model/layout';
 import { useBackListener } from '../../services/useBackListener';
 import { selectDraft, selectSelectedElement } from '../../state/editorSlice';
 import { useAppSelector } from '../../state/hooks';
 import type { LayoutContent } from '../../state/layoutsSlice';
+import { SafeArea } from '../../ui/SafeArea';
 import { colors, radii, spacing } from '../../ui/theme';
 
 import { FieldErrors } from './FieldErrors';
@@ -61,7 +61,7 @@ export function Editor({ layoutId, savedContent, otherNames, onTest, onExit }: E
 
   return (
     <View style={styles.screen}>
-      <SafeAreaView aria-hidden={isLeavePromptOpen} style={styles.fill}>
+      <SafeArea aria-hidden={isLeavePromptOpen} style={styles.fill}>
         <Toolbar
           draft={draft}
           selectedElement={selectedElement}
@@ -94,7 +94,7 @@ export function Editor({ layoutId, savedContent, otherNames, onTest, onExit }: E
             )}
           </View>
         </View>
-      </SafeAreaView>
+      </SafeArea>
       {isLeavePromptOpen && (
         <LeavePrompt onSave={saveDraft} onDiscard={onExit} onClose={() => setIsLeavePromptOpen(false)} />
       )}

@@ -3,16 +3,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { SafeArea } from '../../ui/SafeArea';
 import { ScreenScrollView } from '../../ui/Screen';
 import { sizes } from '../../ui/theme';
 
 export function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeArea style={styles.screen}>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <Notice
           icon={TriangleAlert}
@@ -23,7 +23,7 @@ export function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement
           <Button tone="primary" icon={RotateCcw} label="Restart" onPress={() => resetErrorBoundary()} />
         </Notice>
       </ScreenScrollView>
-    </SafeAreaView>
+    </SafeArea>
   );
 }
 
