@@ -64,7 +64,8 @@ export function ControllerScreen({ navigation, route }: StackScreenProps<'Contro
 
   return (
     <View style={styles.screen}>
-      <View aria-hidden={openPanel !== null} style={StyleSheet.absoluteFill}>
+      {/* Not flattened: a change of `aria-hidden` would reattach the canvases, and destroy their surfaces. */}
+      <View collapsable={false} aria-hidden={openPanel !== null} style={StyleSheet.absoluteFill}>
         <ControlSurface
           ref={surfaceRef}
           controls={controls}
