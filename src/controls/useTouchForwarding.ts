@@ -1,4 +1,5 @@
-import { useManualGesture, type ManualGesture } from 'react-native-gesture-handler';
+import { useMemo } from 'react';
+import { useManualGesture, type ManualGesture, type ManualGestureConfig } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { TouchPhase, TouchPoint } from '../input/types';
@@ -11,22 +12,27 @@ export type TouchHandler = (phase: TouchPhase, touches: TouchPoint[]) => void;
  * cancel presses elsewhere, and its end would cancel every pointer.
  */
 export function useTouchForwarding(handleTouches: TouchHandler): ManualGesture {
-  return useManualGesture({
-    onTouchesDown: (event) => {
-      'worklet';
-      scheduleOnRN(handleTouches, 'down', event.changedTouches);
-    },
-    onTouchesMove: (event) => {
-      'worklet';
-      scheduleOnRN(handleTouches, 'move', event.changedTouches);
-    },
-    onTouchesUp: (event) => {
-      'worklet';
-      scheduleOnRN(handleTouches, 'up', event.changedTouches);
-    },
-    onTouchesCancel: (event) => {
-      'worklet';
-      scheduleOnRN(handleTouches, 'cancel', event.changedTouches);
-    },
-  });
+  // A new config resets the native handler from another thread, and a touch event in between would be lost.
+  const config = useMemo<ManualGestureConfig>(
+    () => ({
+      onTouchesDown: (event) => {
+        'worklet';
+        scheduleOnRN(handleTouches, 'down', event.changedTouches);
+      },
+      onTouchesMove: (event) => {
+        'worklet';
+        scheduleOnRN(handleTouches, 'move', event.changedTouches);
+      },
+      onTouchesUp: (event) => {
+        'worklet';
+        scheduleOnRN(handleTouches, 'up', event.changedTouches);
+      },
+      onTouchesCancel: (event) => {
+        'worklet';
+        scheduleOnRN(handleTouches, 'cancel', event.changedTouches);
+      },
+    }),
+    [handleTouches],
+  );
+  return useManualGesture(config);
 }
