@@ -1,12 +1,12 @@
 import { Canvas, createPicture, Group, Picture } from '@shopify/react-native-skia';
-import { memo, type ComponentType, type ReactElement } from 'react';
+import { memo, useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ElementType } from '../model/bindings';
 import type { PlacedControl } from '../model/geometry';
 import { getCenter, type Size } from '../model/shapes';
 
-import { useControlFonts } from './ControlFonts';
+import { useControlFonts, type ControlFonts } from './ControlFonts';
 import { createArtworkContext, drawBackdrop, drawStaticControl } from './drawControl';
 import { ButtonFeedback } from './feedback/ButtonFeedback';
 import { DpadFeedback } from './feedback/DpadFeedback';
@@ -26,6 +26,24 @@ const FEEDBACK_BY_TYPE: Record<ElementType, ComponentType<FeedbackProps>> = {
 };
 
 export type AnimatedControl = PlacedControl & { feedback: FeedbackValue };
+
+type FeedbackLayerProps = { control: AnimatedControl; fonts: ControlFonts };
+
+function FeedbackLayer({ control: { element, shape, feedback }, fonts }: FeedbackLayerProps): ReactElement {
+  const { width, height, cornerRadius } = shape;
+  // A new context rasterizes the sprites again. A control that only moves, as when the system bars hide, keeps them.
+  const context = useMemo(
+    () => createArtworkContext({ element, shape: { x: 0, y: 0, width, height, cornerRadius } }, fonts),
+    [element, width, height, cornerRadius, fonts],
+  );
+  const Feedback = FEEDBACK_BY_TYPE[element.type];
+  const center = getCenter(shape);
+  return (
+    <Group transform={[{ translateX: center.x }, { translateY: center.y }]}>
+      <Feedback context={context} feedback={feedback} />
+    </Group>
+  );
+}
 
 type ControlCanvasesProps = Size & { controls: readonly AnimatedControl[] };
 
@@ -49,15 +67,9 @@ export const ControlCanvases = memo(function ControlCanvases({
         <Picture picture={staticPicture} />
       </Canvas>
       <Canvas style={StyleSheet.absoluteFill}>
-        {controls.map((control) => {
-          const Feedback = FEEDBACK_BY_TYPE[control.element.type];
-          const center = getCenter(control.shape);
-          return (
-            <Group key={control.element.id} transform={[{ translateX: center.x }, { translateY: center.y }]}>
-              <Feedback context={createArtworkContext(control, fonts)} feedback={control.feedback} />
-            </Group>
-          );
-        })}
+        {controls.map((control) => (
+          <FeedbackLayer key={control.element.id} control={control} fonts={fonts} />
+        ))}
       </Canvas>
     </View>
   );
