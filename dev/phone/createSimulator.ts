@@ -31,6 +31,13 @@ function getDisplayRotationDeg(
   }
 }
 
+/** On Android a `Modal` is a window that takes Back for itself. In a browser, Escape has the same effect. */
+function sendBackToModal(): boolean {
+  const modal = document.querySelector('[aria-modal="true"]');
+  modal?.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape', bubbles: true }));
+  return modal !== null;
+}
+
 /** The services of a simulated phone in the browser, and the hooks that control them. */
 export function createSimulator(
   navigationRef: NavigationContainerRefWithCurrent<StackRoutes>,
@@ -85,7 +92,7 @@ export function createSimulator(
     },
     getLandscapeSide: () => landscapeSide,
     pressBack() {
-      if (activity.pressBack()) return;
+      if (sendBackToModal() || activity.pressBack()) return;
       if (navigationRef.canGoBack()) navigationRef.goBack();
       else activity.setForeground(false);
     },

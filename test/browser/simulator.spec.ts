@@ -35,6 +35,18 @@ test('system Back returns from a tab to the first one', async ({ page, phone, to
   await expect(page.getByRole('tab', { name: 'Play' })).toHaveAttribute('aria-selected', 'true');
 });
 
+test('system Back closes a sheet without leaving its screen', async ({ page, phone, touchScreen }) => {
+  await phone.open();
+  await touchScreen.tap(page.getByRole('tab', { name: 'Layouts' }));
+  await touchScreen.tap(page.getByRole('button', { name: 'Options for Classic' }));
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await phone.pressBack();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('tab', { name: 'Layouts' })).toHaveAttribute('aria-selected', 'true');
+});
+
 test('a bottom inset moves the tabs up', async ({ page, phone }) => {
   await phone.open();
   const tab = page.getByRole('tab', { name: 'Play' });
