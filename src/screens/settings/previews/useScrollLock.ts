@@ -5,7 +5,7 @@ import type { TouchHandler } from '../../../controls/useTouchForwarding';
 
 type ScrollLock = { isScrollLocked: boolean; trackTouches: TouchHandler };
 
-/** Locked while a pointer is on a preview: Android's scroll view would take over a vertical drag and cancel it. */
+/** Locked while a pointer is on a preview: a vertical drag would move the control and scroll the page. */
 export function useScrollLock(): ScrollLock {
   const pointerIdsRef = useRef(new Set<number>());
   const [isScrollLocked, setIsScrollLocked] = useState(false);
