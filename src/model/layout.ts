@@ -38,6 +38,9 @@ export type Layout = {
   updatedAt: string;
 };
 
+/** The part of a layout that the player edits. */
+export type LayoutContent = Pick<Layout, 'name' | 'elements'>;
+
 export function hasBinding(elements: readonly LayoutElement[], binding: Binding): boolean {
   return elements.some((element) => element.binding === binding);
 }

@@ -73,6 +73,17 @@ export const elementsSchema = z
     'Give each control its own ID.',
   );
 
+/** The editor's unsaved work, which can still break the rules for names, labels, bindings and the count. */
+export const unsavedDraftSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  elements: z.array(
+    z.object({ ...elementSchema.shape, label: z.string(), binding: z.enum(BINDINGS).nullable() }),
+  ),
+});
+
+export type UnsavedDraft = z.infer<typeof unsavedDraftSchema>;
+
 /** Presets are part of the app, so only custom layouts are stored, exported and imported. */
 export const customLayoutSchema = z.object({
   id: z.uuid(),

@@ -2,15 +2,19 @@ import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/to
 import undoable, { ActionCreators, excludeAction, type StateWithHistory } from 'redux-undo';
 
 import { clearReservedAreas, isSameFrame, mirrorElements } from '../model/editing/frames';
-import { MAX_ELEMENT_COUNT, type ElementFrame, type LayoutElement } from '../model/layout';
+import {
+  MAX_ELEMENT_COUNT,
+  type ElementFrame,
+  type LayoutElement,
+  type LayoutContent,
+} from '../model/layout';
 
-import type { LayoutContent } from './layoutsSlice';
 import type { Thunk } from './thunks';
 
 /** The selection is part of each history entry, so undo selects the element that it restores. */
 type EditorState = { draft: LayoutContent; selectedElementId: string | null };
 
-type State = { editor: StateWithHistory<EditorState> };
+export type EditorRootState = { editor: StateWithHistory<EditorState> };
 
 export type ElementOptions = Partial<Pick<LayoutElement, 'binding' | 'mode' | 'tapToClick'>>;
 
@@ -63,6 +67,7 @@ const editorSlice = createSlice({
 });
 
 export const {
+  draftLoaded,
   nameChanged,
   elementSelected,
   elementAdded,
@@ -90,28 +95,32 @@ export const editorReducer = undoable(editorSlice.reducer, {
 /** Starts editing `content` with an empty history. */
 export function openDraft(content: LayoutContent): Thunk {
   return (dispatch) => {
-    dispatch(editorSlice.actions.draftLoaded(content));
+    dispatch(draftLoaded(content));
     dispatch(ActionCreators.clearHistory());
   };
 }
 
-export function selectDraft({ editor }: State): LayoutContent {
+export function selectDraft({ editor }: EditorRootState): LayoutContent {
   return editor.present.draft;
 }
 
-export function selectSelectedElement({ editor }: State): LayoutElement | undefined {
+export function hasDraftChanges(state: EditorRootState, savedContent: LayoutContent): boolean {
+  return JSON.stringify(selectDraft(state)) !== JSON.stringify(savedContent);
+}
+
+export function selectSelectedElement({ editor }: EditorRootState): LayoutElement | undefined {
   return findElement(editor.present, editor.present.selectedElementId);
 }
 
 /** Returns a new array on each call; compare it with `shallowEqual`. */
-export function selectUnselectedElements({ editor: { present } }: State): LayoutElement[] {
+export function selectUnselectedElements({ editor: { present } }: EditorRootState): LayoutElement[] {
   return present.draft.elements.filter(({ id }) => id !== present.selectedElementId);
 }
 
-export function selectCanUndo({ editor }: State): boolean {
+export function selectCanUndo({ editor }: EditorRootState): boolean {
   return editor.past.length > 0;
 }
 
-export function selectCanRedo({ editor }: State): boolean {
+export function selectCanRedo({ editor }: EditorRootState): boolean {
   return editor.future.length > 0;
 }

@@ -1,12 +1,13 @@
 import { createEntityAdapter, createSelector, createSlice, type EntityState } from '@reduxjs/toolkit';
 
-import type { Layout } from '../model/layout';
+import type { Layout, LayoutContent } from '../model/layout';
 import { createCopyName } from '../model/layoutNames';
 import { CLASSIC_LAYOUT_ID, PRESET_LAYOUTS, PRESETS } from '../model/presets';
 import type { Settings } from '../model/settings';
 
 import { changeSettings } from './settingsSlice';
 import { attemptWrite, type Thunk } from './thunks';
+import { removeUnsavedDraft } from './unsavedDrafts';
 
 type LayoutsState = EntityState<Layout, string> & {
   /** Stored layouts that this version cannot read. They stay in storage. */
@@ -14,8 +15,6 @@ type LayoutsState = EntityState<Layout, string> & {
 };
 
 type State = { layouts: LayoutsState; settings: Settings };
-
-export type LayoutContent = Pick<Layout, 'name' | 'elements'>;
 
 export const layoutsAdapter = createEntityAdapter<Layout>({
   sortComparer: (first, second) =>
@@ -89,6 +88,7 @@ export function deleteLayout(layoutId: string): Thunk<void, State> {
     if (!dispatch(attemptWrite((storage) => storage.layouts.remove(layoutId), "Couldn't delete the layout.")))
       return;
     dispatch(layoutsSlice.actions.layoutRemoved(layoutId));
+    dispatch(removeUnsavedDraft(layoutId));
     if (getState().settings.currentLayoutId === layoutId) {
       dispatch(changeSettings({ currentLayoutId: CLASSIC_LAYOUT_ID }));
     }

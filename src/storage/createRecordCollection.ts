@@ -34,6 +34,7 @@ export function writeRecord<Value>(
 export type RecordCollection<Value> = {
   /** Unreadable records are counted, and stay stored unchanged. */
   loadAll(): { records: Value[]; unreadableCount: number };
+  load(id: string): Value | undefined;
   /** Includes the IDs of unreadable records. */
   getAllIds(): string[];
   save(record: Value): void;
@@ -53,9 +54,13 @@ export function createRecordCollection<Value extends { id: string }>(
     return keys.map((key) => key.slice(keyPrefix.length));
   }
 
+  function load(id: string): Value | undefined {
+    return readRecord(store, keyPrefix + id, schema);
+  }
+
   function loadAll(): { records: Value[]; unreadableCount: number } {
     const ids = getAllIds();
-    const records = ids.flatMap((id) => readRecord(store, keyPrefix + id, schema) ?? []);
+    const records = ids.flatMap((id) => load(id) ?? []);
     return { records, unreadableCount: ids.length - records.length };
   }
 
@@ -80,5 +85,5 @@ export function createRecordCollection<Value extends { id: string }>(
     }
   }
 
-  return { getAllIds, loadAll, save, remove, addAll };
+  return { getAllIds, load, loadAll, save, remove, addAll };
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { deviceSchema, type Device } from '../model/device';
 import type { Layout } from '../model/layout';
-import { customLayoutSchema } from '../model/layoutSchema';
+import { customLayoutSchema, unsavedDraftSchema, type UnsavedDraft } from '../model/layoutSchema';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../model/settings';
 import type { KeyValueStore } from '../services/Services';
 
@@ -17,6 +17,7 @@ const SETTING_KEY_PREFIX = 'setting/';
 
 export type Storage = {
   layouts: RecordCollection<Layout>;
+  unsavedDrafts: RecordCollection<UnsavedDraft>;
   devices: RecordCollection<Device>;
   /** A setting that is missing or unreadable has its default value. */
   loadSettings(): Settings;
@@ -29,6 +30,7 @@ export function createStorage(store: KeyValueStore): Storage {
   return {
     // Every layout is validated at start-up, which the compiled schema does several times faster.
     layouts: createRecordCollection<Layout>(store, 'layout/', z.compile(customLayoutSchema)),
+    unsavedDrafts: createRecordCollection(store, 'draft/', unsavedDraftSchema),
     devices: createRecordCollection(store, 'device/', deviceSchema),
     loadSettings() {
       const storedEntries = settingSchemas

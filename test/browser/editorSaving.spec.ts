@@ -189,3 +189,29 @@ async function countRedPixels(page: Page, binding: string): Promise<number> {
     return data.filter((red, index) => index % 4 === 0 && red > 200 && data[index + 1]! < 140).length;
   }, Array.from(screenshot));
 }
+
+test.describe('after a restart', () => {
+  test.beforeEach(async ({ page, phone }) => {
+    await phone.open();
+    await openEditor(page, phone);
+    await tapPaletteItems(page, ['Stick']);
+    await expect(getElement(page, 'LS')).toBeVisible();
+  });
+
+  test('an interrupted draft is restored', async ({ page, phone }) => {
+    await phone.restart();
+    await openEditor(page, phone);
+
+    await expect(getElement(page, 'LS')).toBeVisible();
+  });
+
+  test('a discarded draft stays discarded', async ({ page, phone }) => {
+    await phone.pressBack();
+    await getButton(page, 'Discard').click();
+
+    await phone.restart();
+    await openEditor(page, phone);
+
+    await expect(page.getByTestId(/^element-/)).toHaveCount(0);
+  });
+});

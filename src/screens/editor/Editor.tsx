@@ -2,11 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import type { LayoutElement } from '../../model/layout';
+import type { LayoutElement, LayoutContent } from '../../model/layout';
 import { useBackListener } from '../../services/useBackListener';
-import { selectDraft, selectSelectedElement } from '../../state/editorSlice';
+import { hasDraftChanges, selectDraft, selectSelectedElement } from '../../state/editorSlice';
 import { useAppSelector } from '../../state/hooks';
-import type { LayoutContent } from '../../state/layoutsSlice';
 import { SafeArea } from '../../ui/SafeArea';
 import { colors, radii, spacing } from '../../ui/theme';
 
@@ -34,6 +33,7 @@ type EditorProps = {
 export function Editor({ layoutId, savedContent, otherNames, onTest, onExit }: EditorProps): ReactElement {
   const draft = useAppSelector(selectDraft);
   const selectedElement = useAppSelector(selectSelectedElement);
+  const hasChanges = useAppSelector((state) => hasDraftChanges(state, savedContent));
   const form = useDraftForm({ draft, layoutId, otherNames, onSaved: onExit });
   const elementActions = useElementActions(draft.elements);
   const [isLeavePromptOpen, setIsLeavePromptOpen] = useState(false);
@@ -41,7 +41,6 @@ export function Editor({ layoutId, savedContent, otherNames, onTest, onExit }: E
 
   function requestExit(): void {
     Keyboard.dismiss();
-    const hasChanges = JSON.stringify(draft) !== JSON.stringify(savedContent);
     if (hasChanges) setIsLeavePromptOpen(true);
     else onExit();
   }

@@ -1,9 +1,10 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 
 import type { StackScreenProps } from '../../navigation/routes';
-import { openDraft } from '../../state/editorSlice';
+import { openDraft, selectDraft } from '../../state/editorSlice';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectCustomLayouts } from '../../state/layoutsSlice';
+import { removeUnsavedDraft, restoreUnsavedDraft, storeUnsavedDraft } from '../../state/unsavedDrafts';
 
 import { Editor } from './Editor';
 
@@ -11,6 +12,7 @@ export function EditorScreen({ navigation, route }: StackScreenProps<'Editor'>):
   const layoutId = route.params?.layoutId;
   const dispatch = useAppDispatch();
   const customLayouts = useAppSelector(selectCustomLayouts);
+  const draft = useAppSelector(selectDraft);
 
   // Read once: after Save, the layout's own name must not count as taken while the screen closes.
   const [{ savedContent, otherNames }] = useState(() => {
@@ -23,7 +25,17 @@ export function EditorScreen({ navigation, route }: StackScreenProps<'Editor'>):
 
   useLayoutEffect(() => {
     dispatch(openDraft(savedContent));
-  }, [dispatch, savedContent]);
+    dispatch(restoreUnsavedDraft(layoutId));
+  }, [dispatch, layoutId, savedContent]);
+
+  useEffect(() => {
+    dispatch(storeUnsavedDraft(layoutId, savedContent));
+  }, [dispatch, layoutId, savedContent, draft]);
+
+  function exitEditor(): void {
+    dispatch(removeUnsavedDraft(layoutId));
+    navigation.goBack();
+  }
 
   return (
     <Editor
@@ -31,7 +43,7 @@ export function EditorScreen({ navigation, route }: StackScreenProps<'Editor'>):
       savedContent={savedContent}
       otherNames={otherNames}
       onTest={(draftElements) => navigation.navigate('Controller', { draftElements })}
-      onExit={() => navigation.goBack()}
+      onExit={exitEditor}
     />
   );
 }

@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_ELEMENT_COUNT, type LayoutElement } from '../../model/layout';
+import { MAX_ELEMENT_COUNT, type LayoutElement, type LayoutContent } from '../../model/layout';
 import {
   elementRemoved,
   nameChanged,
@@ -16,7 +16,6 @@ import {
   undoEdit,
 } from '../../state/editorSlice';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import type { LayoutContent } from '../../state/layoutsSlice';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';

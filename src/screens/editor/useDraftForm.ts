@@ -1,10 +1,11 @@
 import { useFormik } from 'formik';
 import { useEffect, useMemo } from 'react';
 
+import type { LayoutContent } from '../../model/layout';
 import { useServices } from '../../services/ServicesContext';
 import { elementSelected } from '../../state/editorSlice';
 import { useAppDispatch } from '../../state/hooks';
-import { saveLayout, type LayoutContent } from '../../state/layoutsSlice';
+import { saveLayout } from '../../state/layoutsSlice';
 
 import { getElementCountError, getElementErrors, validateDraft, type ElementErrors } from './validateDraft';
 

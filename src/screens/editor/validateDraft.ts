@@ -1,9 +1,9 @@
 import { getIn, setIn, type FormikErrors } from 'formik';
 import * as z from 'zod';
 
+import type { LayoutContent } from '../../model/layout';
 import { createUniqueNameSchema } from '../../model/layoutNames';
 import { elementsSchema } from '../../model/layoutSchema';
-import type { LayoutContent } from '../../state/layoutsSlice';
 
 export type DraftErrors = FormikErrors<LayoutContent>;
 export type ElementErrors = { label?: string; binding?: string };
