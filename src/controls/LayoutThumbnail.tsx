@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 
@@ -16,17 +17,19 @@ const MAX_RENDER_DELAY_MS = 300;
 /** A layout at 20:9, as an image: a live canvas in every list item would cost a native surface each. */
 export function LayoutThumbnail({ elements }: { elements: readonly LayoutElement[] }): ReactElement {
   const fonts = useControlFonts();
+  const isFocused = useIsFocused();
   const [width, setWidth] = useState(0);
   const [uri, setUri] = useState(() => getCachedThumbnail(elements));
 
   useEffect(() => {
-    if (!fonts || width === 0) return;
+    // Rendering uses the JS thread, which belongs to the input path while a Controller covers this screen.
+    if (!fonts || width === 0 || !isFocused) return;
     const pixelWidth = Math.round(width * Math.max(PixelRatio.get(), MIN_PIXELS_PER_DP));
     const callbackId = requestIdleCallback(() => setUri(renderThumbnail(elements, pixelWidth, fonts)), {
       timeout: MAX_RENDER_DELAY_MS,
     });
     return () => cancelIdleCallback(callbackId);
-  }, [elements, fonts, width]);
+  }, [elements, fonts, width, isFocused]);
 
   return (
     <View aria-hidden style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>

@@ -139,12 +139,12 @@ export function getCapBorder(bounds: Rect): PaintOptions {
   };
 }
 
-/** A raised surface: shadow, gradient and border. */
+/** A raised surface: shadow, gradient and border. A blur on the shadow would double the drawing time. */
 export function drawCap(canvas: SkCanvas, shape: Shape): void {
   drawShape(
     canvas,
-    { ...expandShape(shape, 1.5), y: shape.y + 1 },
-    { color: controlColors.shadow, opacity: 0.6, blurSigma: 1.5 },
+    { ...expandShape(shape, 1), y: shape.y + 1.5 },
+    { color: controlColors.shadow, opacity: 0.5 },
   );
   drawShape(canvas, shape, getCapFill(shape));
   drawShape(canvas, expandShape(shape, -BORDER_WIDTH_DP / 2), getCapBorder(shape));
