@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { test as baseTest, expect, type CDPSession } from '@playwright/test';
 
+import { blockNetworkRequests } from './blockNetworkRequests';
 import { createPhone, type Phone } from './createPhone';
 import { createTouchScreen, type TouchScreen } from './createTouchScreen';
 import { saveScreenshot } from './saveScreenshot';
@@ -19,6 +20,7 @@ type Fixtures = {
   captureScreenshot(name: string): Promise<void>;
   devToolsSession: CDPSession;
   previewOrigin: string;
+  blockedUrls: string[];
   pageGuard: void;
 };
 
@@ -41,24 +43,22 @@ export const test = baseTest.extend<Fixtures & ScreenshotOptions>({
       saveScreenshot(page, path.join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`), textScale),
     ),
 
-  // Fails every test in which the page throws or makes a request to another origin. The request is blocked.
+  blockedUrls: async ({ context, previewOrigin }, provide) => {
+    const blockedUrls: string[] = [];
+    await blockNetworkRequests(context, previewOrigin, (url) => blockedUrls.push(url));
+    await provide(blockedUrls);
+  },
+
+  // Fails every test in which the page throws or makes a network request.
   pageGuard: [
-    async ({ context, page, previewOrigin }, provide) => {
+    async ({ page, blockedUrls }, provide) => {
       const pageErrors: string[] = [];
-      const externalUrls: string[] = [];
       page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
-      await context.route(
-        (url) => url.origin !== previewOrigin,
-        (route) => {
-          externalUrls.push(route.request().url());
-          return route.abort();
-        },
-      );
 
       await provide();
 
       expect(pageErrors, 'uncaught errors in the page').toEqual([]);
-      expect(externalUrls, 'requests that leave the preview').toEqual([]);
+      expect(blockedUrls, 'network requests').toEqual([]);
     },
     { auto: true },
   ],
