@@ -7,6 +7,7 @@ import type { StackRoutes } from '../../src/navigation/routes';
 import { colors, fontFamilies, radii } from '../../src/ui/theme';
 
 import { createSimulator } from './createSimulator';
+import './Phone.global.css';
 
 const TOAST_STYLE: CSSProperties = {
   justifyContent: 'center',

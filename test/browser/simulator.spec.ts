@@ -1,6 +1,7 @@
 import { LIVING_ROOM_TV } from '../../dev/fakes/bluetooth/hosts';
 
-import { expect, getBounds, test } from './support';
+import { expect, getBounds, getPoint, test } from './support';
+import { waitForFrames } from './support/createPhone';
 
 test('a bond survives a restart of the app', async ({ page, phone }) => {
   await phone.open();
@@ -55,4 +56,19 @@ test('a bottom inset moves the tabs up', async ({ page, phone }) => {
   await phone.setSafeAreaInsets({ bottom: 48 });
 
   await expect.poll(async () => (await getBounds(tab)).y).toBeLessThan(initialBounds.y);
+});
+
+test('every slider follows a touch drag, one after the other', async ({ page, phone, touchScreen }) => {
+  await phone.open();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+
+  for (const expectedName of ['Tilt sensitivity, 10', 'Button size, 150 %', 'Pointer speed, 10']) {
+    const slider = page.getByRole('slider', { name: expectedName.split(',')[0] });
+    await slider.scrollIntoViewIfNeeded();
+    await waitForFrames(page);
+
+    await touchScreen.drag(slider, await getPoint(slider, { x: 1, y: 0.5 }));
+
+    await expect(slider).toHaveAccessibleName(expectedName);
+  }
 });
