@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { deviceSchema } from './device';
 import { CLASSIC_LAYOUT_ID } from './presets';
 
 export const HAPTIC_STRENGTHS = ['light', 'medium', 'heavy'] as const;
@@ -30,8 +31,8 @@ export const settingsSchema = z.object({
   tiltDeadZoneDeg: createRangeSchema(SETTING_RANGES.tiltDeadZoneDeg),
   stickDeadZone: createRangeSchema(SETTING_RANGES.stickDeadZone),
   pointerSpeed: createRangeSchema(SETTING_RANGES.pointerSpeed).int(),
-  currentLayoutId: z.string(),
-  lastDeviceId: z.string().nullable(),
+  currentLayoutId: z.uuid(),
+  lastDeviceId: deviceSchema.shape.id.nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

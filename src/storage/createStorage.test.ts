@@ -51,3 +51,10 @@ test('uses the default for an out-of-range setting, and keeps the other settings
 
   expect(storage.loadSettings()).toEqual({ ...DEFAULT_SETTINGS, pointerSpeed: 8 });
 });
+
+test.each(['currentLayoutId', 'lastDeviceId'])('uses the default for a %s that is not an ID', (name) => {
+  // As a key, this value would select a member of Object.prototype instead of a record.
+  const store = createMemoryStore({ [`setting/${name}`]: '{"version":1,"data":"constructor"}' });
+
+  expect(createStorage(store).loadSettings()).toEqual(DEFAULT_SETTINGS);
+});
