@@ -4,6 +4,7 @@ import { PRESETS } from '../../src/model/presets';
 import { expect, getBounds, test } from './support';
 import { getBluetoothStatus, getButton } from './support/connection';
 import { chooseMenuItem, playLayout } from './support/controller';
+import { waitForFrames } from './support/createPhone';
 
 function isScreenKeptOn(page) {
   return page.evaluate(() => window.simulator.keepAwake.isActive());
@@ -54,6 +55,18 @@ test('acceptance check 11: the screen stays on through 60 idle seconds, until th
   await chooseMenuItem(page, phone, 'Exit');
 
   await expect.poll(() => isScreenKeptOn(page)).toBe(false);
+});
+
+test('disables the controls while it reconnects', async ({ page, phone, touchScreen }) => {
+  await playLayout(phone, 'Classic');
+  await page.evaluate(() => window.simulator.dropLink());
+  await page.getByTestId('connection-banner').waitFor();
+
+  await touchScreen.tap(phone.getControl('A'));
+  await waitForFrames(page);
+
+  await expect(phone.getControl('A')).toHaveAttribute('aria-disabled', 'true');
+  expect(await page.evaluate(() => window.simulator.haptics.playedTicks)).toEqual([]);
 });
 
 test('lets the screen turn off when "Keep screen on" is off', async ({ page, phone }) => {
