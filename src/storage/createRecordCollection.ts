@@ -55,7 +55,9 @@ export function createRecordCollection<Value extends { id: string }>(
   }
 
   function load(id: string): Value | undefined {
-    return readRecord(store, keyPrefix + id, schema);
+    const record = readRecord(store, keyPrefix + id, schema);
+    // A record under another ID's key could be neither replaced nor removed.
+    return record?.id === id ? record : undefined;
   }
 
   function loadAll(): { records: Value[]; unreadableCount: number } {

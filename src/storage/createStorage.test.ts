@@ -12,6 +12,7 @@ describe.each([
   ['an empty text', ''],
   ['a newer version', JSON.stringify({ version: 2, data: racer })],
   ['invalid data', JSON.stringify({ version: 1, data: { ...racer, elements: [] } })],
+  ["another layout's ID", JSON.stringify({ version: 1, data: fighter })],
 ])('a layout record with %s', (_fault, text) => {
   const key = `layout/${racer.id}`;
 
