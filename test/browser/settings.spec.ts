@@ -208,7 +208,7 @@ test("shows the app's version", async ({ page, phone }) => {
 test("shows the font's license text", async ({ page, phone }) => {
   await openSettings(page, phone);
 
-  await page.getByRole('button', { name: 'Open-source licences' }).click();
+  await page.getByRole('button', { name: 'Open-source licenses' }).click();
   await page.getByRole('button', { name: 'Read the SIL Open Font License' }).click();
 
   await expect(page.getByText('PERMISSION & CONDITIONS')).toBeVisible();

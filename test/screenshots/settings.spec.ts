@@ -20,7 +20,7 @@ test('default settings', async ({ page, phone, captureScreenshot }) => {
   await scrollToSection(page, 'Devices');
   await captureScreenshot('settings-about');
 
-  await page.getByRole('button', { name: 'Open-source licences' }).click();
+  await page.getByRole('button', { name: 'Open-source licenses' }).click();
   await captureScreenshot('settings-licenses');
 
   await page.getByRole('button', { name: 'Read the ISC License' }).click();

@@ -22,7 +22,7 @@ export function AboutSection(): ReactElement {
       />
       <ListRow
         icon={ScrollText}
-        title="Open-source licences"
+        title="Open-source licenses"
         trailing={<Icon icon={ChevronRight} color="secondaryText" />}
         onPress={() => navigation.navigate('Licenses')}
       />

@@ -44,7 +44,7 @@ export function FeelSection(): ReactElement {
           disabled={!hapticsOn}
         />
         <Text variant="caption" color="secondaryText">
-          Feel nothing? Turn on touch feedback in your phone’s vibration settings.
+          Feel nothing? Turn on touch feedback in your phone&apos;s vibration settings.
         </Text>
       </View>
       <SwitchRow

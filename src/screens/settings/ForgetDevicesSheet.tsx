@@ -12,7 +12,7 @@ import { Confirmation } from '../../ui/Confirmation';
 import { Sheet } from '../../ui/Sheet';
 
 /** Android gives an app no way to remove a bond. */
-const PAIRING_NOTE = 'The pairing itself stays until you remove it in your phone’s Bluetooth settings.';
+const PAIRING_NOTE = "The pairing itself stays until you remove it in your phone's Bluetooth settings.";
 
 type ForgetDevicesSheetProps = { devices: readonly Device[]; onClose: () => void };
 

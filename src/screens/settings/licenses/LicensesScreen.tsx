@@ -45,7 +45,7 @@ function LicenseSection({ licenseId }: { licenseId: LicenseId }): ReactElement {
         style={styles.toggle}
       >
         <Text variant="label" color="accent">
-          Read the licence
+          Read the license
         </Text>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="accent" />
       </Touchable>
@@ -60,7 +60,7 @@ function LicenseSection({ licenseId }: { licenseId: LicenseId }): ReactElement {
 
 export function LicensesScreen({ navigation }: StackScreenProps<'Licenses'>): ReactElement {
   return (
-    <Screen title="Licences" onBack={() => navigation.goBack()}>
+    <Screen title="Licenses" onBack={() => navigation.goBack()}>
       <ScreenScrollView>
         {LICENSE_IDS.map((licenseId) => (
           <LicenseSection key={licenseId} licenseId={licenseId} />
