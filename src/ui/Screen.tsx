@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: 64,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingVertical: spacing.sm,
   },
   backButton: { marginLeft: -spacing.md },
   title: { flex: 1 },

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderRadius: radii.tile, backgroundColor: colors.background },
   segment: { flexGrow: 1, padding: spacing.xs, borderRadius: radii.tile },
   face: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.field },
-  selectedFace: { backgroundColor: colors.divider },
+  selectedFace: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.divider },
 });

@@ -1,3 +1,4 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -8,13 +9,19 @@ import { Scrim } from './Scrim';
 import { Text } from './Text';
 import { colors, radii, sizes, spacing } from './theme';
 
-type SheetProps = { title: string; onClose: () => void; children: ReactNode };
+type SheetProps = {
+  title: string;
+  onClose: () => void;
+  /** Returns to the sheet's previous page, from the header's arrow and from system Back. */
+  onBack?: () => void;
+  children: ReactNode;
+};
 
 /**
  * A bottom sheet for portrait screens; mount it to show it. It opens a window of its own, which can bring
  * the system bars back, so full-screen screens use `Overlay`.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, onBack, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -22,7 +29,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={onBack ?? onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -33,6 +40,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         <Scrim onPress={onClose} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
+            {onBack && (
+              <IconButton icon={ArrowLeft} label="Back" onPress={onBack} style={styles.backButton} />
+            )}
             <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
@@ -57,7 +67,14 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  header: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.md, paddingRight: spacing.sm },
-  title: { flex: 1, paddingLeft: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingRight: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
+  backButton: { marginLeft: -spacing.md },
+  title: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
     borderRadius: radii.field,
     outlineWidth: 0,
     outlineStyle: 'solid',

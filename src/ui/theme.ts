@@ -52,7 +52,7 @@ export type TextVariant = keyof typeof typography;
 export const controlColors = {
   backdrop: ['#171C28', '#0A0C11'],
   fill: ['#323B4E', '#1B212D'],
-  border: ['#8793AB', '#586379'],
+  border: ['#8793AB', '#5E6A81'],
   recess: ['#12161F', '#06070A'],
   recessBorder: '#3A4458',
   dimple: ['#181D28', '#2C3547'],
