@@ -61,6 +61,15 @@ test('TalkBack hears the changes that have no toast', async () => {
   ]);
 });
 
+test('TalkBack hears that Bluetooth went off while no device is connected', async () => {
+  const { bluetooth, services, advanceByMs } = await createConnectionFixture();
+
+  bluetooth.updatePhone({ adapterState: 'off' });
+  await advanceByMs(1000);
+
+  expect(services.announcements).toEqual(['Bluetooth is off']);
+});
+
 test('the notification names the connected device', async () => {
   const { bluetooth } = await createConnectedFixture();
 

@@ -1,6 +1,6 @@
-import type { ConnectionState } from '../connection/connectionState';
+import { isBlocker, type ConnectionState } from '../connection/connectionState';
 import type { Connection } from '../connection/createConnection';
-import { describeFailure } from '../connection/describeFailure';
+import { BLOCKER_DESCRIPTIONS, describeFailure } from '../connection/describeFailure';
 import type { Services } from '../services/Services';
 
 function getToast(previousState: ConnectionState, state: ConnectionState): string | null {
@@ -33,5 +33,15 @@ export function notifyConnectionChanges(connection: Connection, services: Servic
     const announcement = getAnnouncement(previousState, state);
     if (announcement !== null) services.announce(announcement);
     previousState = state;
+  });
+
+  let previousAvailability = connection.availabilityMonitor.getAvailability();
+  connection.availabilityMonitor.onChange((availability) => {
+    // The check at launch is no change, and a blocker that ends a connection is announced as its failure.
+    const needsAnnouncement =
+      previousAvailability !== 'checking' && connection.getState().status !== 'failed';
+    if (needsAnnouncement && isBlocker(availability))
+      services.announce(BLOCKER_DESCRIPTIONS[availability].title);
+    previousAvailability = availability;
   });
 }
