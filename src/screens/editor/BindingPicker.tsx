@@ -13,7 +13,16 @@ import { Touchable } from '../../ui/Touchable';
 
 import { getBindingDescription } from './controlText';
 
-const HALF_WIDTH_BINDINGS: readonly Binding[] = ['LCLICK', 'RCLICK', 'GAS', 'BRAKE'];
+const HALF_WIDTH_BINDINGS: readonly Binding[] = [
+  'START',
+  'SELECT',
+  'L3',
+  'R3',
+  'LCLICK',
+  'RCLICK',
+  'GAS',
+  'BRAKE',
+];
 
 type BindingOption = {
   value: Binding | null;
@@ -67,7 +76,7 @@ export function BindingPicker({ type, value, onChange }: BindingPickerProps): Re
               style={[styles.face, description ? styles.row : styles.chip, isSelected && styles.selected]}
             >
               <Text
-                variant={name.length > 2 && width === '25%' ? 'small' : 'label'}
+                variant="label"
                 color={isSelected ? 'onAccent' : 'text'}
                 numberOfLines={1}
                 adjustsFontSizeToFit

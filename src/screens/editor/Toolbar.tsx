@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Redo from 'lucide-react-native/icons/redo-2';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';

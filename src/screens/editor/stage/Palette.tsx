@@ -63,7 +63,15 @@ export function Palette({ rect, isFull, onAdd }: PaletteProps): ReactElement {
 
 const styles = StyleSheet.create({
   palette: { flexDirection: 'row', borderRadius: radii.tile, backgroundColor: colors.surface },
-  item: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radii.tile },
-  name: { letterSpacing: -0.2 },
+  item: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    overflow: 'visible',
+    borderRadius: radii.tile,
+  },
+  // At large text sizes "Touchpad" extends into the items beside it, whose names are short.
+  name: { width: '140%', textAlign: 'center', letterSpacing: -0.2 },
   unavailable: { opacity: 0.4 },
 });

@@ -11,7 +11,12 @@ import { createCircle, type Point } from '../../../model/shapes';
 import { colors, controlColors, radii } from '../../../ui/theme';
 
 import type { ActiveControl } from './createDragSession';
-import { getSelectionRect, HANDLE_RADIUS_DP, type StageGeometry } from './stageGeometry';
+import {
+  getSelectionRect,
+  HANDLE_RADIUS_DP,
+  MIN_DRAWN_SELECTION_SIZE_DP,
+  type StageGeometry,
+} from './stageGeometry';
 
 /** Every second grid line has dots; all of them would look like a texture. */
 const DOT_SPACING_DP = 2 * GRID_STEP_DP;
@@ -88,12 +93,12 @@ function drawGuide(canvas: SkCanvas, { axis, position }: Guide, geometry: StageG
 
 function drawSelection(canvas: SkCanvas, element: LayoutElement, context: DrawContext): void {
   const color = context.invalidElementIds.has(element.id) ? colors.danger : colors.accent;
-  const rect = getSelectionRect(element, context.geometry);
-  drawShape(canvas, { ...rect, cornerRadius: 0 }, { color, strokeWidth: 1.5 });
+  const rect = getSelectionRect(element, context.geometry, MIN_DRAWN_SELECTION_SIZE_DP);
+  drawShape(canvas, { ...rect, cornerRadius: 0 }, { color, strokeWidth: 1 });
   for (const corner of CORNERS) {
     const handle = createCircle(getCornerPoint(rect, corner), 2 * HANDLE_RADIUS_DP);
     drawShape(canvas, handle, { color });
-    drawShape(canvas, expandShape(handle, -2), { color: colors.text });
+    drawShape(canvas, expandShape(handle, -1.5), { color: colors.text });
   }
 }
 

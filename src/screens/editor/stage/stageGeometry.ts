@@ -13,10 +13,12 @@ import {
 } from '../../../model/shapes';
 import { sizes, spacing } from '../../../ui/theme';
 
-export const HANDLE_RADIUS_DP = 7;
+export const HANDLE_RADIUS_DP = 5;
 
-/** Handles keep this far apart, which leaves room between them to drag the smallest control. */
+/** The handles' hit areas keep this far apart, which leaves room between them to drag the smallest control. */
 const MIN_SELECTION_SIZE_DP = 44;
+/** The handles are drawn closer together, so that they do not cover the neighbouring controls. */
+export const MIN_DRAWN_SELECTION_SIZE_DP = 32;
 const SELECTION_PADDING_DP = 3;
 const HANDLE_HIT_RADIUS_DP = sizes.touchTarget / 2;
 const CONTROL_HIT_SLOP_DP = 20;
@@ -51,11 +53,15 @@ export function getStageGeometry({ width, height }: Size): StageGeometry {
 }
 
 /** The rectangle around `element` whose corners are the resize handles. It stays on the stage, above the palette. */
-export function getSelectionRect(element: LayoutElement, { bounds, canvas, palette }: StageGeometry): Rect {
+export function getSelectionRect(
+  element: LayoutElement,
+  { bounds, canvas, palette }: StageGeometry,
+  minSize: number = MIN_SELECTION_SIZE_DP,
+): Rect {
   const rect = convertFrameToRect(element, canvas);
   const center = getCenter(rect);
-  const width = Math.max(rect.width + 2 * SELECTION_PADDING_DP, MIN_SELECTION_SIZE_DP);
-  const height = Math.max(rect.height + 2 * SELECTION_PADDING_DP, MIN_SELECTION_SIZE_DP);
+  const width = Math.max(rect.width + 2 * SELECTION_PADDING_DP, minSize);
+  const height = Math.max(rect.height + 2 * SELECTION_PADDING_DP, minSize);
   return shiftInside(
     { x: center.x - width / 2, y: center.y - height / 2, width, height },
     {
