@@ -8,9 +8,9 @@ export const BLOCKER_DESCRIPTIONS: Record<Blocker, Description> = {
     message: 'It lets this phone find your TV and act as its controller. Nothing is collected or shared.',
   },
   permissionDenied: {
-    title: 'Nearby devices is not allowed',
+    title: 'Permission needed',
     message:
-      "The app can't find your TV or send it input without this permission. In settings, open Permissions › Nearby devices and choose Allow.",
+      "Without Nearby devices, the app can't find or control your TV. In settings, allow it under Permissions.",
   },
   bluetoothOff: {
     title: 'Bluetooth is off',
@@ -35,7 +35,7 @@ const FAILURE_DESCRIPTIONS: Record<Exclude<FailureReason, Blocker>, (name: strin
   }),
   refused: (name) => ({
     title: 'The TV refused to connect',
-    message: `${name} may already be connected to another device. If not, forget the pairing on both and pair again.`,
+    message: `${name} may already be connected to another device. If not, unpair on both and pair again.`,
   }),
   timeout: (name) => ({
     title: 'No answer from the TV',
@@ -47,7 +47,7 @@ const FAILURE_DESCRIPTIONS: Record<Exclude<FailureReason, Blocker>, (name: strin
   }),
   pairingLost: (name) => ({
     title: 'The pairing was removed',
-    message: `Forget the pairing on both this phone and ${name}, open the TV's pairing screen, and pair again.`,
+    message: `Unpair on both this phone and ${name}, open the TV's pairing screen, and pair again.`,
   }),
   nameNotFound: () => ({
     title: 'Not found over Bluetooth',
@@ -74,6 +74,6 @@ export function describeFailure({ reason, device, isWaitingForHost }: FailedStat
   if (!isWaitingForHost) return FAILURE_DESCRIPTIONS[reason](name);
   return {
     title: 'Choose Connect on the TV',
-    message: `${name} refused. Select this phone in its Bluetooth list within two minutes.\nNo luck? Disconnect it from other devices, or forget the pairing on both and pair again.`,
+    message: `Within two minutes, select this phone in the Bluetooth list of ${name}. No Connect there? Disconnect its other devices, or unpair on both and pair again.`,
   };
 }

@@ -152,7 +152,7 @@ describe.each<ConnectAnswer>(['refuse', 'refuseAfterConnect'])(
 
       const { message } = describeFailure(connection.getState() as FailedState);
 
-      expect(message).toContain('forget the pairing on both and pair again');
+      expect(message).toContain('unpair on both and pair again');
     });
 
     test('can connect by itself afterwards', async () => {

@@ -16,6 +16,7 @@ import {
   updateHost,
   updatePhone,
 } from '../browser/support/connection';
+import { SAVED_TV } from '../fixtures/devices';
 
 const LONG_NAME = '客厅的电视 — The very large television in the meeting room on the third floor';
 
@@ -56,11 +57,25 @@ test('home', async ({ page, phone, captureScreenshot }) => {
   await captureScreenshot('home-pairing-lost');
 });
 
-test('home with a long name', async ({ page, phone, captureScreenshot }) => {
+test('a long device name', async ({ page, phone, captureScreenshot }) => {
   await openWithKnownTv(phone, { name: LONG_NAME });
   await getButton(page, 'Connect').click();
   await getButton(page, 'Start').waitFor();
   await captureScreenshot('home-long-name');
+
+  await getButton(page, 'Remote').click();
+  await captureScreenshot('remote-long-name');
+
+  await phone.pressBack();
+  await getButton(page, 'Start').click();
+  await phone.rotate('landscape');
+  await getButton(page, 'Menu').click();
+  await getButton(page, 'TV remote').click();
+  await captureScreenshot('overlay-long-name');
+
+  await getButton(page, 'Close').click();
+  await page.evaluate(() => window.simulator.bluetooth.unplugVirtualCable());
+  await captureScreenshot('banner-long-name');
 });
 
 test('unsupported phone', async ({ page, phone, captureScreenshot }) => {
@@ -78,8 +93,6 @@ test('first use', async ({ page, phone, captureScreenshot }) => {
   });
   await captureScreenshot('home-first-use');
   await getButton(page, 'Connect').click();
-  await captureScreenshot('scan-permission');
-  await getButton(page, 'Continue').click();
   await getButton(page, 'Open settings').waitFor();
   await captureScreenshot('scan-permission-denied');
 
@@ -96,6 +109,16 @@ test('first use', async ({ page, phone, captureScreenshot }) => {
   await captureScreenshot('scan-empty');
 });
 
+test('permission reset by Android', async ({ page, phone, captureScreenshot }) => {
+  await phone.open({
+    devices: [SAVED_TV],
+    settings: { lastDeviceId: SAVED_TV.id },
+    phone: { permission: 'undetermined' },
+  });
+  await getButton(page, 'Change').click();
+  await captureScreenshot('scan-permission');
+});
+
 test('scan and help', async ({ page, phone, captureScreenshot }) => {
   await openWithKnownTv(phone, {}, DEFAULT_HOSTS.slice(1));
   await getButton(page, 'Change').click();
@@ -107,7 +130,7 @@ test('scan and help', async ({ page, phone, captureScreenshot }) => {
   for (const [index, title] of ['Android TV', 'Samsung TV', 'Paired before'].entries()) {
     await page.getByRole('dialog').getByRole('button', { name: title }).click();
     await captureScreenshot(`help-guide-${index + 1}`);
-    await getButton(page, 'All topics').click();
+    await phone.pressBack();
   }
   await getButton(page, 'Enter a Bluetooth address').click();
   await page.getByLabel('Bluetooth address').fill('3c-5a-b4');

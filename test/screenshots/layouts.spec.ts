@@ -11,9 +11,10 @@ import { createCustomLayout, createFullLayouts, createLayoutFileText } from '../
 const LONG_NAME = 'Saturday night fighting league';
 
 const fighter = createCustomLayout('Fighter');
+const longNamedLayout = createCustomLayout(LONG_NAME, { elements: PRESETS.classic.elements });
 const layouts = [
   fighter,
-  createCustomLayout(LONG_NAME, { elements: PRESETS.classic.elements }),
+  longNamedLayout,
   createCustomLayout('レースゲーム用', { elements: PRESETS.racing.elements }),
 ];
 
@@ -68,6 +69,11 @@ test('import', async ({ page, phone, captureScreenshot }) => {
   await importFile(page, createLayoutFileText(createFullLayouts(200)));
   await expect(getLayoutCard(page, 'Layout 1')).toBeInViewport();
   await captureScreenshot('layouts-imported');
+});
+
+test('Home with a long layout name', async ({ phone, captureScreenshot }) => {
+  await phone.open({ layouts, settings: { currentLayoutId: longNamedLayout.id } });
+  await captureScreenshot('home-long-layout-name');
 });
 
 test('layout picker', async ({ phone, captureScreenshot }) => {

@@ -10,6 +10,7 @@ export default defineConfig<ScreenshotOptions>({
   testDir: '.',
   use: { ...baseConfig.use, deviceScaleFactor: 1.5 },
   projects: [
+    { name: 'smallest-phone', use: { viewport: { width: 320, height: 568 } } },
     { name: 'small-phone', use: { viewport: SMALL_PHONE } },
     { name: 'large-phone', use: { viewport: { width: 412, height: 915 } } },
     { name: 'tablet', use: { viewport: { width: 768, height: 1024 } } },

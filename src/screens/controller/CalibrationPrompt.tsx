@@ -10,7 +10,7 @@ export function CalibrationPrompt(): ReactElement {
   return (
     <View pointerEvents="none" style={styles.area}>
       <Card>
-        <Notice icon={Crosshair} title="Hold still" message="This position becomes straight ahead." />
+        <Notice icon={Crosshair} title="Hold still" message="This position will steer straight ahead." />
       </Card>
     </View>
   );

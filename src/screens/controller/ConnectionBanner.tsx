@@ -17,6 +17,8 @@ import { useRecoveryAction } from '../shared/connection/useRecoveryAction';
 import { useStartConnecting } from '../shared/connection/useStartConnecting';
 
 const MAX_CARD_WIDTH_DP = 420;
+/** Larger text would widen the button into Touchpad's left click button. */
+const CONNECT_BUTTON_MAX_FONT_SCALE = 1.1;
 
 function Pill({ icon, text, color }: { icon: IconComponent; text: string; color: string }): ReactElement {
   return (
@@ -48,22 +50,20 @@ function FailureCard({ state }: { state: FailedState }): ReactElement {
   );
 }
 
-function ConnectPill(): ReactElement {
+function ConnectButton(): ReactElement {
   const startConnecting = useStartConnecting();
   return (
     <Touchable
       aria-label="Not connected, trying the controls. Connect"
       onPress={startConnecting}
-      style={styles.quietTarget}
+      style={styles.connectButton}
     >
-      <View style={styles.quietPill}>
-        <Text variant="small" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          Not connected ·{' '}
-          <Text variant="small" color="accent">
-            Connect
-          </Text>
-        </Text>
-      </View>
+      <Text variant="small" color="secondaryText" maxFontSizeMultiplier={CONNECT_BUTTON_MAX_FONT_SCALE}>
+        Not connected
+      </Text>
+      <Text variant="label" color="accent" maxFontSizeMultiplier={CONNECT_BUTTON_MAX_FONT_SCALE}>
+        Connect
+      </Text>
     </Touchable>
   );
 }
@@ -91,10 +91,10 @@ export function ConnectionBanner({
       style={[
         styles.area,
         !isInsideSafeArea && { top, right, bottom, left },
-        isIdle ? styles.bottomArea : styles.topArea,
+        isIdle ? styles.cornerArea : styles.topArea,
       ]}
     >
-      {isIdle && <ConnectPill />}
+      {isIdle && <ConnectButton />}
       {state.status === 'connecting' && (
         <Pill icon={BluetoothSearching} text={`Connecting to ${state.device.name}…`} color={colors.divider} />
       )}
@@ -113,12 +113,11 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    alignItems: 'center',
-    paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
-  topArea: { paddingTop: spacing.md },
-  bottomArea: { justifyContent: 'flex-end' },
+  topArea: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  // Every preset leaves the bottom left corner free.
+  cornerArea: { alignItems: 'flex-start', justifyContent: 'flex-end', padding: spacing.xs },
   shrinking: { flexShrink: 1 },
   pill: {
     flexDirection: 'row',
@@ -142,12 +141,11 @@ const styles = StyleSheet.create({
   },
   cardHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   cardButton: { marginTop: spacing.xs },
-  // The presets leave only a strip along the bottom edge free, so the pill is lower than its touch target.
-  quietTarget: { justifyContent: 'flex-end', paddingBottom: spacing.xs },
-  quietPill: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+  connectButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.tile,
     backgroundColor: colors.raisedSurface,
   },
 });

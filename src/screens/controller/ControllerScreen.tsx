@@ -78,12 +78,16 @@ export function ControllerScreen({ navigation, route }: StackScreenProps<'Contro
           onTouches={touchActivity.recordTouches}
         />
         {isLinkLost && <View pointerEvents="none" style={styles.dimming} />}
-        <CornerButtons
-          shapes={placeCornerButtons(elements, safeArea)}
-          onMenuPress={() => touchActivity.isIdle() && setOpenPanel('menu')}
-          onRemotePress={() => setOpenPanel('remote')}
-        />
-        {openPanel === null && <ConnectionBanner isFailureHidden={isEarlierFailure} />}
+        {openPanel === null && (
+          <>
+            <CornerButtons
+              shapes={placeCornerButtons(elements, safeArea)}
+              onMenuPress={() => touchActivity.isIdle() && setOpenPanel('menu')}
+              onRemotePress={() => setOpenPanel('remote')}
+            />
+            <ConnectionBanner isFailureHidden={isEarlierFailure} />
+          </>
+        )}
         {isCalibrating && <CalibrationPrompt />}
       </View>
       {openPanel !== null && (

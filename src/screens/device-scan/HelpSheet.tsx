@@ -1,7 +1,7 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,6 +28,11 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [guide, setGuide] = useState<Guide | null>(null);
   const [isEnteringAddress, setIsEnteringAddress] = useState(false);
 
+  function rescan(): void {
+    onClose();
+    connection.startScan();
+  }
+
   function makeVisible(brand?: DeviceBrand): void {
     onClose();
     connection.pairFromHost('discoverable', brand);
@@ -39,6 +44,7 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
   }
 
   const actions = {
+    rescan: { label: 'Rescan', icon: RotateCw, onPress: rescan },
     makeVisible: { label: 'Make this phone visible', icon: Eye, onPress: () => makeVisible(guide?.brand) },
     enterAddress: {
       label: 'Enter a Bluetooth address',
@@ -72,7 +78,7 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
 
   if (isEnteringAddress) {
     return (
-      <Sheet title="Connect by address" onClose={onClose}>
+      <Sheet title="Connect by address" onClose={onClose} onBack={() => setIsEnteringAddress(false)}>
         <AddressForm onSubmit={connectToAddress} />
       </Sheet>
     );
@@ -80,11 +86,11 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
 
   if (guide) {
     return (
-      <Sheet title={guide.title} onClose={onClose}>
+      <Sheet title={guide.title} onClose={onClose} onBack={() => setGuide(null)}>
         <Steps steps={guide.steps} />
         {guide.note !== undefined && <Text color="secondaryText">{guide.note}</Text>}
         <Button tone="primary" {...actions[guide.action]} />
-        <Button label="All topics" icon={ArrowLeft} tone="plain" isCompact onPress={() => setGuide(null)} />
+        {guide.fallbackAction && <Button tone="plain" isCompact {...actions[guide.fallbackAction]} />}
       </Sheet>
     );
   }

@@ -18,7 +18,7 @@ const BEACON_HEIGHT_FRACTION = 0.17;
 
 function Progress({ endTimeMs }: { endTimeMs: number }): ReactElement {
   return (
-    <Text role="timer" variant="heading" style={styles.progress}>
+    <Text role="timer" variant="label" color="secondaryText" style={styles.progress}>
       Searching · {useRemainingSeconds(endTimeMs)} s left
     </Text>
   );
@@ -38,6 +38,9 @@ export function ScanHeader({ endTimeMs }: { endTimeMs: number | null }): ReactEl
         size={Math.round(height * BEACON_HEIGHT_FRACTION)}
         isPulsing={isScanning}
       />
+      <Text variant="heading" isCentered>
+        Open your TV&apos;s Bluetooth pairing screen
+      </Text>
       <View style={styles.status}>
         {isScanning ? (
           <Progress endTimeMs={endTimeMs} />
@@ -45,16 +48,13 @@ export function ScanHeader({ endTimeMs }: { endTimeMs: number | null }): ReactEl
           <Button label="Rescan" icon={RotateCw} isCompact onPress={connection.startScan} />
         )}
       </View>
-      <Text variant="caption" color="secondaryText" isCentered>
-        Open the Bluetooth pairing screen on your TV.
-      </Text>
       {!hidDevice.canDiscoverBluetooth() && (
         <Card style={styles.card}>
           <ListRow
             icon={Settings}
             color="accent"
             title="Pair a new TV"
-            subtitle="Android 9 to 11 find new Bluetooth devices only in their own settings."
+            subtitle="On this Android version, you pair it in Bluetooth settings."
             onPress={() => connection.pairFromHost('systemSettings')}
           />
         </Card>
@@ -65,7 +65,7 @@ export function ScanHeader({ endTimeMs }: { endTimeMs: number | null }): ReactEl
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center' },
-  status: { height: sizes.touchTarget, justifyContent: 'center', marginBottom: spacing.xs },
+  status: { height: sizes.touchTarget, justifyContent: 'center', marginTop: spacing.sm },
   progress: { fontVariant: ['tabular-nums'] },
-  card: { alignSelf: 'stretch', marginTop: spacing.lg },
+  card: { alignSelf: 'stretch', marginTop: spacing.sm },
 });

@@ -45,7 +45,7 @@ function getInstructions(
     case 'systemSettings':
       return {
         title: 'Pair in Bluetooth settings',
-        message: 'Android 9 to 11 pair new devices there.',
+        message: 'This Android version pairs new TVs there.',
         steps: [
           openMenu,
           'In Bluetooth settings, choose Pair new device, then the TV.',

@@ -16,7 +16,7 @@ export const MENU_PATHS: Record<DeviceBrand, string> = {
   lg: 'Settings › General › External Devices › Connect Bluetooth Controller',
 };
 
-export type GuideAction = 'makeVisible' | 'enterAddress' | 'openPairings';
+export type GuideAction = 'rescan' | 'makeVisible' | 'enterAddress' | 'openPairings';
 
 export type Guide = {
   title: string;
@@ -25,6 +25,7 @@ export type Guide = {
   steps: string[];
   note?: string;
   action: GuideAction;
+  fallbackAction?: GuideAction;
 };
 
 export const DEVICE_GUIDES: Guide[] = [
@@ -34,11 +35,12 @@ export const DEVICE_GUIDES: Guide[] = [
     brand: 'androidTv',
     steps: [
       `On the TV, open ${MENU_PATHS.androidTv}, and leave that screen open.`,
-      "Rescan here and tap the TV. The TV won't list this phone.",
+      "Rescan, then tap the TV. The TV won't list this phone.",
       'If the TV refuses, select this phone in its accessories and choose Connect, if it offers that.',
     ],
     note: 'Some TVs stay hidden. Their Bluetooth address is usually under About › Status.',
-    action: 'enterAddress',
+    action: 'rescan',
+    fallbackAction: 'enterAddress',
   },
   {
     title: 'Fire TV',
@@ -46,10 +48,11 @@ export const DEVICE_GUIDES: Guide[] = [
     brand: 'fireTv',
     steps: [
       `On the TV, open ${MENU_PATHS.fireTv}.`,
-      "Rescan here and tap the TV. If it doesn't appear, make this phone visible and select it on the TV.",
+      "Rescan, then tap the TV. If it doesn't appear, make this phone visible and select it on the TV.",
     ],
     note: 'Some Fire TV models may not accept a phone as a controller.',
-    action: 'makeVisible',
+    action: 'rescan',
+    fallbackAction: 'makeVisible',
   },
   {
     title: 'Samsung TV',
@@ -98,7 +101,7 @@ export const PROBLEM_GUIDES: Guide[] = [
     title: "Paired before, but won't connect",
     icon: Link2Off,
     steps: [
-      "Forget the TV in this phone's Bluetooth settings.",
+      "In this phone's Bluetooth settings, select the TV and choose Forget or Unpair.",
       "Remove this phone from the TV's Bluetooth list.",
       'Pair again from this app, so that the TV learns that the phone is a controller.',
     ],

@@ -43,7 +43,7 @@ export function CurrentLayoutCard({ isCompact }: { isCompact: boolean }): ReactE
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.surface },
   compactCard: { flexDirection: 'row', alignItems: 'center' },
-  compactThumbnail: { width: 136 },
+  compactThumbnail: { width: '42%', maxWidth: 136 },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -49,6 +49,8 @@ export function HomeScreen(): ReactElement {
   const state = useAppSelector(selectConnection);
   const { height, fontScale } = useWindowDimensions();
   const isShort = height < MIN_HEIGHT_FOR_LARGE_CARD_DP * fontScale;
+  const availability = useAppSelector(selectAvailability);
+  const hasLongMessage = state.status === 'failed' || availability === 'unsupported';
   const chip =
     state.status === 'failed' && state.isWaitingForHost ? WAITING_CHIP : STATUS_CHIPS[state.status];
 
@@ -56,7 +58,7 @@ export function HomeScreen(): ReactElement {
     <Screen title="Play" headerAction={<StatusChip {...chip} />} footer={<MainButton state={state} />}>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <HomeStatus state={state} />
-        <CurrentLayoutCard isCompact={isShort || state.status === 'failed'} />
+        <CurrentLayoutCard isCompact={isShort || hasLongMessage} />
       </ScreenScrollView>
     </Screen>
   );

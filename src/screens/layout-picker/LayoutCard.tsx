@@ -15,7 +15,7 @@ const BORDER_WIDTH = 2;
 const PRESET_DESCRIPTIONS: Record<PresetKey, string> = {
   classic: 'Full gamepad',
   racing: 'Tilt to steer',
-  arcade: 'Stick + 6',
+  arcade: 'Six buttons',
   touchpad: 'Tap, scroll',
   mouse: 'Point, click',
 };

@@ -23,9 +23,12 @@ const ARROWS = [
 type ArrowRingProps = { diameter: number; remoteKeys: RemoteKeys };
 
 /** Four arrow sectors around OK. */
-export function ArrowRing({ diameter, remoteKeys: { heldKey, getKeyProps } }: ArrowRingProps): ReactElement {
+export function ArrowRing({
+  diameter,
+  remoteKeys: { heldKey, isEnabled, getKeyProps },
+}: ArrowRingProps): ReactElement {
   return (
-    <View style={[styles.ring, { width: diameter, height: diameter }]}>
+    <View style={[styles.ring, !isEnabled && styles.disabledRing, { width: diameter, height: diameter }]}>
       <View style={styles.sectors}>
         {ARROWS.map(({ key, label, icon }) => (
           <Touchable
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.raisedSurface,
   },
+  disabledRing: { borderColor: colors.divider, backgroundColor: colors.surface },
   sectors: {
     position: 'absolute',
     inset: 0,

@@ -12,6 +12,7 @@ export type RemoteKeyProps = Pick<TouchableProps, 'disabled' | 'onPressIn' | 'on
 
 export type RemoteKeys = {
   heldKey: RemoteKey | null;
+  isEnabled: boolean;
   backKey: RemoteKey;
   /** Makes a `Touchable` hold `key` while it is pressed, so that the TV repeats it. */
   getKeyProps(key: RemoteKey): RemoteKeyProps;
@@ -22,6 +23,7 @@ export function useRemoteKeys(): RemoteKeys {
   const playHaptic = usePlayHaptic();
   const { status, device } = useAppSelector(selectConnection);
   const [heldKey, setHeldKey] = useState<RemoteKey | null>(null);
+  const isEnabled = status === 'connected';
   const hasPressedInRef = useRef(false);
 
   function releaseKey(): void {
@@ -42,10 +44,11 @@ export function useRemoteKeys(): RemoteKeys {
 
   return {
     heldKey,
+    isEnabled,
     // LG TVs ignore the Consumer page's Back.
     backKey: device?.brand === 'lg' ? 'escape' : 'back',
     getKeyProps: (key) => ({
-      disabled: status !== 'connected',
+      disabled: !isEnabled,
       onPressIn: () => {
         hasPressedInRef.current = true;
         pressKey(key);

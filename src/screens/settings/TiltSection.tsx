@@ -21,8 +21,8 @@ export function TiltSection(): ReactElement {
       <SettingSlider name="tiltSensitivity" />
       <SettingNote isWarning={!isFullLockReachable}>
         {isFullLockReachable
-          ? `Full lock at ${Math.round(fullLockAngleDeg)}° of tilt.`
-          : `Full lock is out of reach: steering stops at ${maxSteeringPercentage}\u00A0%. Raise the sensitivity to reach it.`}
+          ? `Full steering at ${Math.round(fullLockAngleDeg)}° of tilt.`
+          : `Steering stops at ${maxSteeringPercentage}\u00A0%. Raise the sensitivity to steer all the way.`}
       </SettingNote>
       <SettingSlider name="tiltDeadZoneDeg" />
     </Section>

@@ -8,7 +8,8 @@ import { spacing } from '../../../ui/theme';
 
 import { Beacon } from './Beacon';
 
-const BEACON_SIZE_RANGE_DP = { min: 88, max: 232 };
+/** With less than `min` free, the beacon is left out, so that the words and actions stay in view. */
+const BEACON_SIZE_RANGE_DP = { min: 72, max: 232 };
 
 export type StatusContent = {
   icon: IconComponent;
@@ -33,7 +34,9 @@ export function StatusPanel({
         style={styles.beaconArea}
         onLayout={({ nativeEvent }) => setBeaconSize(Math.floor(nativeEvent.layout.height))}
       >
-        <View style={styles.beacon}>{beaconSize > 0 && <Beacon size={beaconSize} {...beaconProps} />}</View>
+        <View style={styles.beacon}>
+          {beaconSize >= BEACON_SIZE_RANGE_DP.min && <Beacon size={beaconSize} {...beaconProps} />}
+        </View>
       </View>
       <Text role="heading" variant="title" isCentered numberOfLines={3}>
         {title}
@@ -50,7 +53,7 @@ export function StatusPanel({
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.lg },
-  beaconArea: { flexGrow: 1, minHeight: BEACON_SIZE_RANGE_DP.min, maxHeight: BEACON_SIZE_RANGE_DP.max },
+  beaconArea: { flexGrow: 1, maxHeight: BEACON_SIZE_RANGE_DP.max },
   // Out of the flow, so that the measured size has no effect on the measurement.
   beacon: { position: 'absolute', inset: 0, alignItems: 'center' },
   details: { gap: spacing.md, paddingTop: spacing.sm },

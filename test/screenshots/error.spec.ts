@@ -1,0 +1,16 @@
+import { test } from '../browser/support';
+import { getButton, getDeviceRow } from '../browser/support/connection';
+
+test('error screen', async ({ page, phone, captureScreenshot }) => {
+  await phone.open();
+  // The page for pairing from the TV reads the adapter's name while it renders.
+  await page.evaluate(() => {
+    window.simulator.bluetooth.binding.getAdapterName = () => {
+      throw new Error('simulated failure of getAdapterName');
+    };
+  });
+  await getButton(page, 'Connect').click();
+  await getDeviceRow(page, 'Samsung').click();
+  await getButton(page, 'Restart').waitFor();
+  await captureScreenshot('error');
+});
