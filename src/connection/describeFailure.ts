@@ -74,6 +74,6 @@ export function describeFailure({ reason, device, isWaitingForHost }: FailedStat
   if (!isWaitingForHost) return FAILURE_DESCRIPTIONS[reason](name);
   return {
     title: 'Choose Connect on the TV',
-    message: `Within two minutes, select this phone in the Bluetooth list of ${name}. No Connect there? Disconnect its other devices, or unpair on both and pair again.`,
+    message: `Within two minutes, select this phone in the Bluetooth list of ${name}. If that fails, disconnect its other devices, or unpair on both and pair again.`,
   };
 }

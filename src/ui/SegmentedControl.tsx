@@ -49,6 +49,13 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderRadius: radii.tile, backgroundColor: colors.background },
   segment: { flexGrow: 1, padding: spacing.xs, borderRadius: radii.tile },
-  face: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.field },
-  selectedFace: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.divider },
+  face: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radii.field,
+  },
+  selectedFace: { borderColor: colors.outline, backgroundColor: colors.divider },
 });

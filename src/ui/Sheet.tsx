@@ -48,7 +48,11 @@ export function Sheet({ title, onClose, onBack, children }: SheetProps): ReactEl
             </Text>
             <IconButton icon={X} label="Close" color="secondaryText" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            persistentScrollbar
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         </View>

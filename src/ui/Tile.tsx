@@ -32,9 +32,10 @@ const styles = StyleSheet.create({
     flexBasis: '28%',
     minHeight: 80,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     padding: spacing.xs,
+    // Centres a tile with one line of text, and keeps the icons level when a neighbour's text wraps.
+    paddingTop: 18,
     borderRadius: radii.tile,
     backgroundColor: colors.raisedSurface,
   },

@@ -64,7 +64,7 @@ export function ControllerOverlay({
         )}
         <View style={styles.heading}>
           {title !== undefined && (
-            <Text role="heading" variant="action">
+            <Text role="heading" variant="action" style={styles.title}>
               {title}
             </Text>
           )}
@@ -82,6 +82,7 @@ export function ControllerOverlay({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  title: { flexShrink: 0 },
   indentedHeader: { paddingLeft: spacing.lg },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -39,7 +39,7 @@ export function ScanHeader({ endTimeMs }: { endTimeMs: number | null }): ReactEl
         isPulsing={isScanning}
       />
       <Text variant="heading" isCentered>
-        Open your TV&apos;s Bluetooth pairing screen
+        Open the pairing screen on your TV
       </Text>
       <View style={styles.status}>
         {isScanning ? (

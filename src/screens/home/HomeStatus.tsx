@@ -28,7 +28,7 @@ const FIRST_USE_CONTENT: StatusContent = {
   icon: Tv,
   tone: 'success',
   title: 'Connect to your TV',
-  message: 'Use this phone as its gamepad and mouse.',
+  message: 'This phone becomes its gamepad and mouse.',
 };
 
 function useHomeStatus(state: ConnectionState): { content: StatusContent; actions: Action[] } {
