@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   name: { width: 240, flexShrink: 1 },
-  count: { flexGrow: 1, flexBasis: 64, flexShrink: 0, paddingLeft: spacing.md },
+  // The basis fits "controls" at the largest text size: Yoga, unlike CSS, has no minimum content width.
+  count: { flexGrow: 1, flexBasis: 76, flexShrink: 0, paddingLeft: spacing.md },
   action: { marginLeft: spacing.sm },
 });
