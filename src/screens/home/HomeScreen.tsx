@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ConnectionState } from '../../connection/connectionState';
-import { useRuntime } from '../../runtime/useRuntime';
 import { selectAvailability, selectConnection } from '../../state/connectionSlice';
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
@@ -15,6 +14,7 @@ import { RecoveryButton } from '../shared/connection/RecoveryButton';
 import { STATUS_CHIPS } from '../shared/connection/statusChips';
 import { useStartConnecting } from '../shared/connection/useStartConnecting';
 
+import { CancelButton } from './CancelButton';
 import { CurrentLayoutCard } from './CurrentLayoutCard';
 import { HomeStatus } from './HomeStatus';
 
@@ -23,7 +23,6 @@ const MIN_HEIGHT_FOR_LARGE_CARD_DP = 740;
 
 function MainButton({ state }: { state: ConnectionState }): ReactElement {
   const navigation = useNavigation();
-  const { connection } = useRuntime();
   const availability = useAppSelector(selectAvailability);
   const startConnecting = useStartConnecting();
 
@@ -37,7 +36,7 @@ function MainButton({ state }: { state: ConnectionState }): ReactElement {
       );
     case 'connecting':
     case 'reconnecting':
-      return <Button label="Cancel" onPress={connection.disconnect} />;
+      return <CancelButton />;
     case 'failed':
       return <RecoveryButton reason={state.reason} />;
     default:
