@@ -5,6 +5,7 @@ import { CLASSIC_LAYOUT_ID, PRESET_LAYOUTS, PRESETS } from '../model/presets';
 import {
   deleteLayout,
   duplicateLayout,
+  renameLayout,
   saveLayout,
   selectCurrentLayout,
   selectCustomLayoutNames,
@@ -40,7 +41,7 @@ test('orders layouts with the same creation time by name', () => {
 test('changes only the name and the update time on a rename', () => {
   const { store, services } = createStoreFixture({ layouts: [fighter] });
 
-  store.dispatch(saveLayout({ name: 'Brawler', elements }, fighter.id));
+  store.dispatch(renameLayout(fighter, 'Brawler'));
 
   expect(selectCustomLayouts(store.getState())).toEqual([
     { ...fighter, name: 'Brawler', updatedAt: services.getDate().toISOString() },

@@ -7,7 +7,7 @@ import type { Settings } from '../model/settings';
 
 import { changeSettings } from './settingsSlice';
 import { attemptWrite, type Thunk } from './thunks';
-import { removeUnsavedDraft } from './unsavedDrafts';
+import { removeUnsavedDraft, renameUnsavedDraft } from './unsavedDrafts';
 
 type LayoutsState = EntityState<Layout, string> & {
   /** Stored layouts that this version cannot read. They stay in storage. */
@@ -73,6 +73,15 @@ export function saveLayout(
     if (!dispatch(attemptWrite((storage) => storage.layouts.save(layout), "Couldn't save the layout.")))
       return null;
     dispatch(layoutsSlice.actions.layoutSaved(layout));
+    return layout;
+  };
+}
+
+/** Also renames the layout's unsaved draft, which would restore the old name. Returns null when the write failed. */
+export function renameLayout({ id, elements }: Layout, name: string): Thunk<Layout | null, State> {
+  return (dispatch) => {
+    const layout = dispatch(saveLayout({ name, elements }, id));
+    if (layout) dispatch(renameUnsavedDraft(id, layout.name));
     return layout;
   };
 }

@@ -3,7 +3,7 @@ import { createCustomLayout } from '../../test/fixtures/layouts';
 
 import { createStore } from './createStore';
 import { labelChanged, nameChanged, openDraft, optionsChanged, selectDraft, undoEdit } from './editorSlice';
-import { deleteLayout } from './layoutsSlice';
+import { deleteLayout, renameLayout } from './layoutsSlice';
 import { restoreUnsavedDraft, storeUnsavedDraft } from './unsavedDrafts';
 
 const LAYOUT = createCustomLayout('Fighter');
@@ -63,6 +63,16 @@ test('removes the stored draft when its edits are undone', () => {
   applyEdit(undoEdit());
 
   expect(services.keyValueStore.getAllKeys()).toEqual([`layout/${LAYOUT.id}`]);
+});
+
+test('restores the draft of a renamed layout under the new name', () => {
+  const { store, applyEdit, reopenAfterRestart } = createEditingFixture();
+  applyEdit(labelChanged({ id: 'A', label: 'Punch' }));
+  const { elements } = selectDraft(store.getState());
+
+  store.dispatch(renameLayout(LAYOUT, 'Brawler'));
+
+  expect(selectDraft(reopenAfterRestart(LAYOUT.id).getState())).toEqual({ name: 'Brawler', elements });
 });
 
 test('removes the stored draft of a deleted layout', () => {

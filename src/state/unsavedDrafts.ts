@@ -26,6 +26,13 @@ export function removeUnsavedDraft(layoutId: string | undefined): Thunk {
   return writeDrafts((drafts) => drafts.remove(getDraftId(layoutId)));
 }
 
+export function renameUnsavedDraft(layoutId: string, name: string): Thunk {
+  return writeDrafts((drafts) => {
+    const draft = drafts.load(layoutId);
+    if (draft) drafts.save({ ...draft, name });
+  });
+}
+
 /** Stores the editor's draft while it differs from `savedContent`. */
 export function storeUnsavedDraft(
   layoutId: string | undefined,

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Layout } from '../../model/layout';
 import { createUniqueNameSchema } from '../../model/layoutNames';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { saveLayout, selectCustomLayoutNames } from '../../state/layoutsSlice';
+import { renameLayout, selectCustomLayoutNames } from '../../state/layoutsSlice';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
 
@@ -24,7 +24,7 @@ export function RenameForm({ layout, onRenamed }: { layout: Layout; onRenamed: (
     validate: validateName,
     onSubmit({ name }) {
       // After a failed write the form stays open with the typed name.
-      if (dispatch(saveLayout({ name, elements: layout.elements }, layout.id))) onRenamed();
+      if (dispatch(renameLayout(layout, name))) onRenamed();
     },
   });
 
