@@ -1,3 +1,4 @@
+import type { Subscription } from '../../modules/hid-device/src';
 import type { ReceivedReport } from '../fakes/bluetooth/createReportRecorder';
 import type { FakeServices, FakeServicesOptions } from '../fakes/createFakeServices';
 import type { TvState } from '../tv/tvState';
@@ -29,6 +30,8 @@ export type Simulator = Pick<
   pressBack(): void;
   /** Advances the native timers and the fakes. JavaScript timers and animations keep their own time. */
   skipTimeMs(durationMs: number): Promise<void>;
+  /** Stops the native clock and the fakes until the subscription is removed. */
+  pauseTime(): Subscription;
   /** Undefined until the app has rendered its first screen. */
   getRouteName(): string | undefined;
 };

@@ -1,20 +1,23 @@
-import type { Clock } from '../../modules/hid-device/src';
+import type { Clock, Subscription } from '../../modules/hid-device/src';
 import { createVirtualClock } from '../fakes/createVirtualClock';
 
 export type RealTimeClock = Clock & {
   /** Moves the time forward at once, and fires each timer on the way at its own time. */
   skipTimeMs(durationMs: number): Promise<void>;
+  /** Stops the time until the subscription is removed. */
+  pauseTime(): Subscription;
 };
 
-/** A clock that follows the browser's time plus the time that was skipped. */
+/** A clock that follows the browser's time plus the time that was skipped, minus the time that was paused. */
 export function createRealTimeClock(): RealTimeClock {
   // Holds the timers in order. Its own time lags behind until `fireDueTimers` runs.
   const timerQueue = createVirtualClock();
-  let skippedMs = 0;
+  let offsetMs = 0;
+  let pauseStartTimeMs: number | null = null;
   let timeoutId: number | undefined;
 
   function getTimeMs(): number {
-    return performance.now() + skippedMs;
+    return (pauseStartTimeMs ?? performance.now()) + offsetMs;
   }
 
   function scheduleNextTimer(): void {
@@ -34,11 +37,21 @@ export function createRealTimeClock(): RealTimeClock {
       scheduleNextTimer();
       return timer;
     },
+    pauseTime() {
+      const startTimeMs = performance.now();
+      pauseStartTimeMs = startTimeMs;
+      return {
+        remove() {
+          offsetMs -= performance.now() - startTimeMs;
+          pauseStartTimeMs = null;
+        },
+      };
+    },
     async skipTimeMs(durationMs) {
       const endTimeMs = getTimeMs() + durationMs;
       while (getTimeMs() < endTimeMs) {
         const nextTimeMs = Math.min(timerQueue.getNextTimerTimeMs() ?? Infinity, endTimeMs);
-        skippedMs += Math.max(nextTimeMs - getTimeMs(), 0);
+        offsetMs += Math.max(nextTimeMs - getTimeMs(), 0);
         await fireDueTimers();
       }
     },

@@ -97,6 +97,7 @@ export function createSimulator(
       else activity.setForeground(false);
     },
     skipTimeMs: clock.skipTimeMs,
+    pauseTime: clock.pauseTime,
     getRouteName: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined),
   };
 

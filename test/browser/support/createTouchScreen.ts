@@ -1,4 +1,4 @@
-import type { CDPSession, Locator } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 
 export type Point = { x: number; y: number };
 export type Bounds = Point & { width: number; height: number };
@@ -47,7 +47,7 @@ async function resolveTarget(target: TouchTarget): Promise<Point> {
   return 'boundingBox' in target ? getPoint(target) : target;
 }
 
-export function createTouchScreen(session: CDPSession): TouchScreen {
+export function createTouchScreen(page: Page, session: CDPSession): TouchScreen {
   const heldPoints = new Set<TouchPoint>();
   let lastTouchId = 0;
 
@@ -101,8 +101,10 @@ export function createTouchScreen(session: CDPSession): TouchScreen {
     press,
     async tap(...targets) {
       const points = (await Promise.all(targets.map(resolveTarget))).map(addPoint);
-      // Awaiting the press first would add a round trip, which can make a tap a long press on a slow machine.
+      // On a slow machine, drawing the press can take longer than the maximum duration of a tap.
+      const pause = await page.evaluateHandle(() => window.simulator.pauseTime());
       await Promise.all([dispatchTouches('touchStart', heldPoints), liftPoints(points)]);
+      await pause.evaluate((subscription) => subscription.remove());
     },
     async drag(start, end, stepCount) {
       const finger = await press(start);

@@ -36,7 +36,7 @@ export const test = baseTest.extend<Fixtures & ScreenshotOptions>({
   phone: ({ page, devToolsSession, previewOrigin }, provide) =>
     provide(createPhone(page, devToolsSession, previewOrigin)),
 
-  touchScreen: ({ devToolsSession }, provide) => provide(createTouchScreen(devToolsSession)),
+  touchScreen: ({ page, devToolsSession }, provide) => provide(createTouchScreen(page, devToolsSession)),
 
   captureScreenshot: ({ page, textScale }, provide, { project }) =>
     provide((name) =>
