@@ -1,34 +1,38 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-/** A directory of `src/` may import from the layers below its own, never from those above. */
+/** A directory of `src/` may import from those after it in this list, never from those before it. */
 const LAYERS = [
-  ['navigation'],
-  ['screens'],
-  ['runtime'],
-  ['state', 'controls'],
-  ['ui'],
-  ['input', 'connection', 'storage'],
-  ['services'],
-  ['model'],
+  'navigation',
+  'screens',
+  'runtime',
+  'state',
+  'controls',
+  'ui',
+  'input',
+  'connection',
+  'storage',
+  'platform',
+  'services',
+  'model',
 ];
 
-const layerZones = LAYERS.flatMap((directories, layerIndex) =>
-  LAYERS.slice(0, layerIndex)
-    .flat()
-    .map((upperDirectory) => ({
-      target: directories.map((directory) => `./src/${directory}`),
-      from: `./src/${upperDirectory}`,
-      // The route types are a leaf file that screens need.
-      except: upperDirectory === 'navigation' ? ['./routes.ts'] : [],
-    })),
+const layerZones = LAYERS.flatMap((directory, layerIndex) =>
+  LAYERS.slice(0, layerIndex).map((upperDirectory) => ({
+    target: `./src/${directory}`,
+    from: `./src/${upperDirectory}`,
+    // The route types are a leaf file that screens need.
+    except: directory === 'screens' ? ['./routes.ts'] : [],
+  })),
 );
 
 const boundaryZones = [
-  { target: ['./src/!(platform)/**', './src/*.tsx', './dev'], from: './src/platform' },
+  { target: ['./src/!(platform)/**', './src/*.{ts,tsx}', './dev'], from: './src/platform' },
   { target: './modules', from: './src' },
   { target: ['./src', './modules', './index.ts'], from: ['./dev', './test', './bench'] },
 ];
+
+const FRAMEWORK_PACKAGES = ['react', 'react-*', '@react-*/*', 'redux-*', '@reduxjs/*', 'expo', 'expo-*'];
 
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', 'test/**'];
 
@@ -60,7 +64,7 @@ module.exports = defineConfig([
   {
     files: ['src/{model,input,connection,storage}/**'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', '@reduxjs/*', 'expo', 'expo-*'] }],
+      'no-restricted-imports': ['error', { patterns: FRAMEWORK_PACKAGES }],
     },
   },
   {
