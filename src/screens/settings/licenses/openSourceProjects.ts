@@ -40,7 +40,6 @@ export const OPEN_SOURCE_PROJECTS: readonly OpenSourceProject[] = [
     'expo-sensors',
     'expo-sharing',
     'expo-splash-screen',
-    'expo-status-bar',
     'expo-system-ui',
   ]),
   defineProject('Expo Google Fonts', '2020 Expo', 'MIT', ['@expo-google-fonts/manrope']),
