@@ -4,8 +4,8 @@ import {
   ATTEMPT_DURATION_MS,
   createConnectedFixture,
   createConnectionFixture,
-} from '../../test/connection/createConnectionFixture';
-import { createSavedDevice, PAIRED_TV } from '../../test/connection/devices';
+} from '../../test/fixtures/createConnectionFixture';
+import { createSavedDevice, PAIRED_TV } from '../../test/fixtures/devices';
 
 import { POST_BOND_DELAY_MS } from './attemptConnection';
 

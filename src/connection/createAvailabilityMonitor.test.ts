@@ -4,7 +4,7 @@ import {
   ATTEMPT_DURATION_MS,
   createConnectedFixture,
   createConnectionFixture,
-} from '../../test/connection/createConnectionFixture';
+} from '../../test/fixtures/createConnectionFixture';
 
 import type { Availability } from './connectionState';
 

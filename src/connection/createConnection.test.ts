@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import type { FakePhone } from '../../dev/fakes/bluetooth/phone';
 import { NEUTRAL_GAMEPAD, PROFILE_TIMEOUT_MS } from '../../modules/hid-device/src';
-import { createCommandRunner, type CommandRunner } from '../../test/connection/createCommandRunner';
-import { commandSequences, initialPhones, type Command } from '../../test/connection/randomCommands';
+import { createCommandRunner, type CommandRunner } from '../../test/fixtures/createCommandRunner';
+import { commandSequences, initialPhones, type Command } from '../../test/fixtures/randomCommands';
 
 import { needsRegistration, type ConnectionState, type ConnectionStatus } from './connectionState';
 

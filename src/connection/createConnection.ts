@@ -20,7 +20,7 @@ import {
 import { createAvailabilityMonitor, type AvailabilityMonitor } from './createAvailabilityMonitor';
 import { createDeviceList } from './createDeviceList';
 import { createOperationRunner } from './createOperationRunner';
-import { createBluetoothEntry, toDevice, type ListedDevice } from './listedDevice';
+import { convertToDevice, createBluetoothEntry, type ListedDevice } from './listedDevice';
 import type { Operation } from './operation';
 import { pairFromHost } from './pairFromHost';
 import { connectListedDevice, scanForDevices } from './scanOperations';
@@ -154,7 +154,9 @@ export function createConnection({
       runIfAvailable((context) => connectListedDevice(context, deviceList, entry), null),
     connectToAddress(address) {
       const entry = deviceList.getEntries().find((listedDevice) => listedDevice.address === address);
-      connect(toDevice(entry ?? createBluetoothEntry({ address, name: null, deviceClass: 0 }), address));
+      connect(
+        convertToDevice(entry ?? createBluetoothEntry({ address, name: null, deviceClass: 0 }), address),
+      );
     },
     pairFromHost: (method, brand) => runIfAvailable((context) => pairFromHost(context, method, brand), null),
     retry,

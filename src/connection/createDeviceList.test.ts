@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { DEVICE_CLASSES, FIRE_TV_STICK, LIVING_ROOM_TV } from '../../dev/fakes/bluetooth/hosts';
 import { TV_SERVICE_TYPES, type ScanResult } from '../../modules/hid-device/src';
-import { createSavedDevice } from '../../test/connection/devices';
+import { createSavedDevice } from '../../test/fixtures/devices';
 
 import { createDeviceList, type DeviceList } from './createDeviceList';
 

@@ -2,11 +2,11 @@ import type { BluetoothDeviceRecord, ScanResult } from '../../modules/hid-device
 import type { Device } from '../model/device';
 
 import {
+  convertToDevice,
   createBluetoothEntry,
   createNetworkEntry,
   mergeEntries,
-  normalizeName,
-  toDevice,
+  normalizeDeviceName,
   type ListedDevice,
 } from './listedDevice';
 
@@ -60,7 +60,7 @@ export function createDeviceList(
       ? entries.map((other) => (other === entry ? savedEntry : other))
       : [...entries, savedEntry];
     if (update.name !== null) {
-      const name = normalizeName(update.name);
+      const name = normalizeDeviceName(update.name);
       keysByNormalizedName.set(
         name,
         (keysByNormalizedName.get(name) ?? new Set<string>()).add(savedEntry.key),
@@ -75,7 +75,7 @@ export function createDeviceList(
   }
 
   function filterByName(name: string | null): ListedDevice[] {
-    const keys = name === null ? undefined : keysByNormalizedName.get(normalizeName(name));
+    const keys = name === null ? undefined : keysByNormalizedName.get(normalizeDeviceName(name));
     return keys ? entries.filter(({ key }) => keys.has(key)) : [];
   }
 
@@ -131,7 +131,7 @@ export function createDeviceList(
     },
     findBluetoothDevicesByName: (name) =>
       filterByName(name).flatMap((entry) =>
-        entry.isOnBluetooth && entry.address !== null ? [toDevice(entry, entry.address)] : [],
+        entry.isOnBluetooth && entry.address !== null ? [convertToDevice(entry, entry.address)] : [],
       ),
   };
 }

@@ -73,7 +73,7 @@ export function mergeEntries(entry: ListedDevice, update: ListedDevice): ListedD
   };
 }
 
-export function toDevice(entry: ListedDevice, address: string): Device {
+export function convertToDevice(entry: ListedDevice, address: string): Device {
   return {
     id: address,
     name: entry.name ?? address,
@@ -85,7 +85,7 @@ export function toDevice(entry: ListedDevice, address: string): Device {
 }
 
 /** Removes what differs between a TV's network and Bluetooth names: case, punctuation, a "[TV]" prefix. */
-export function normalizeName(name: string): string {
+export function normalizeDeviceName(name: string): string {
   return name
     .normalize('NFKC')
     .toLowerCase()

@@ -1,7 +1,7 @@
 import { LG_TV, LIVING_ROOM_TV, RASPBERRY_PI, SAMSUNG_TV } from '../../dev/fakes/bluetooth/hosts';
 import type { FakeServicesOptions } from '../../dev/fakes/createFakeServices';
-import { ATTEMPT_DURATION_MS, createConnectionFixture } from '../../test/connection/createConnectionFixture';
-import { PAIRED_TV } from '../../test/connection/devices';
+import { ATTEMPT_DURATION_MS, createConnectionFixture } from '../../test/fixtures/createConnectionFixture';
+import { PAIRED_TV } from '../../test/fixtures/devices';
 
 import { BOND_WAIT_TIMEOUT_MS } from './pairFromHost';
 

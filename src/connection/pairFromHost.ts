@@ -3,7 +3,7 @@ import type { DeviceBrand } from '../model/device';
 
 import { openLink, POST_BOND_DELAY_MS } from './attemptConnection';
 import type { BondMethod } from './connectionState';
-import { createBluetoothEntry, toDevice } from './listedDevice';
+import { convertToDevice, createBluetoothEntry } from './listedDevice';
 import { attemptRegistration, type OperationContext } from './operation';
 import { superviseLink } from './superviseLink';
 
@@ -31,7 +31,7 @@ export async function pairFromHost(
   if (!record) return setState({ status: 'failed', device: null, reason: 'noHostPaired' });
 
   const entry = createBluetoothEntry(record);
-  const device = toDevice({ ...entry, brand: entry.brand ?? brand }, record.address);
+  const device = convertToDevice({ ...entry, brand: entry.brand ?? brand }, record.address);
   await superviseLink(context, await openLink(context, device, POST_BOND_DELAY_MS));
 }
 

@@ -1,6 +1,6 @@
 import { BEDROOM_TV, createHost, generateHosts, LIVING_ROOM_TV } from '../../dev/fakes/bluetooth/hosts';
-import { ATTEMPT_DURATION_MS, createConnectionFixture } from '../../test/connection/createConnectionFixture';
-import { PAIRED_TV } from '../../test/connection/devices';
+import { ATTEMPT_DURATION_MS, createConnectionFixture } from '../../test/fixtures/createConnectionFixture';
+import { PAIRED_TV } from '../../test/fixtures/devices';
 
 import { AMBIGUITY_WINDOW_MS, NAME_SEARCH_TIMEOUT_MS, SCAN_DURATION_MS } from './scanOperations';
 
@@ -70,9 +70,9 @@ describe('a scan', () => {
     connection.startScan();
     await advanceByMs(SCAN_DURATION_MS);
 
-    const toSortedLines = (devices: readonly { address: string | null; name: string | null }[]) =>
+    const formatSortedLines = (devices: readonly { address: string | null; name: string | null }[]) =>
       devices.map(({ address, name }) => `${address} ${name}`).sort();
-    expect(toSortedLines(getListedDevices())).toEqual(toSortedLines(hosts));
+    expect(formatSortedLines(getListedDevices())).toEqual(formatSortedLines(hosts));
   });
 
   test('of 200 devices updates the store at most four times a second', async () => {

@@ -4,7 +4,7 @@ import type { DeviceBrand } from '../model/device';
 import { attemptConnection } from './attemptConnection';
 import { IDLE_STATE } from './connectionState';
 import type { DeviceList } from './createDeviceList';
-import { toDevice, type ListedDevice } from './listedDevice';
+import { convertToDevice, type ListedDevice } from './listedDevice';
 import type { OperationContext } from './operation';
 import { pairFromHost } from './pairFromHost';
 import { superviseLink } from './superviseLink';
@@ -67,13 +67,13 @@ export async function connectListedDevice(
   const canDiscoverBluetooth = context.hidDevice.canDiscoverBluetooth();
 
   if (entry.address !== null) {
-    const attempt = await attemptConnection(context, toDevice(entry, entry.address));
+    const attempt = await attemptConnection(context, convertToDevice(entry, entry.address));
     // The address in a network record is not always the real one.
-    const isAddressDoubtful =
+    const isAddressUnconfirmed =
       attempt.failure === 'timeout' &&
       !entry.isOnBluetooth &&
       !context.hidDevice.findBondedDevice(entry.address);
-    if (!isAddressDoubtful || !canDiscoverBluetooth) return superviseLink(context, attempt);
+    if (!isAddressUnconfirmed || !canDiscoverBluetooth) return superviseLink(context, attempt);
   }
 
   if (!canDiscoverBluetooth) return pairFromHost(context, 'systemSettings', entry.brand);

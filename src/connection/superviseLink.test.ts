@@ -3,8 +3,8 @@ import {
   ATTEMPT_DURATION_MS,
   createConnectedFixture,
   createConnectionFixture,
-} from '../../test/connection/createConnectionFixture';
-import { PAIRED_TV } from '../../test/connection/devices';
+} from '../../test/fixtures/createConnectionFixture';
+import { PAIRED_TV } from '../../test/fixtures/devices';
 
 import type { FailedState } from './connectionState';
 import { describeFailure } from './describeFailure';

@@ -9,7 +9,7 @@ export const RETRY_INTERVAL_MS = 2000;
 export const RECONNECT_TIMEOUT_MS = 30_000;
 export const HOST_WAIT_TIMEOUT_MS = 120_000;
 /** A rejecting Android host keeps the HID channel open for up to 4 s. */
-export const STABLE_LINK_DURATION_MS = 5000;
+const STABLE_LINK_DURATION_MS = 5000;
 /** When a host goes out of reach, Android reports the end of the ACL link just after that of the HID channel. */
 const ACL_EVENT_TIMEOUT_MS = 1000;
 /** A host that has kept a link before may close a few early, for example while it restarts. */

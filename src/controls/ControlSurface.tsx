@@ -20,7 +20,7 @@ import { useInterruptionListener } from '../services/useInterruptionListener';
 
 import { ControlAccessibilityView } from './ControlAccessibilityView';
 import { ControlCanvases } from './ControlCanvases';
-import { RESTING_FEEDBACK, showFeedback } from './feedback/FeedbackValue';
+import { IDLE_FEEDBACK, showFeedback } from './feedback/FeedbackValue';
 import { useTouchForwarding, type TouchHandler } from './useTouchForwarding';
 
 /** Outside the range of Android's pointer IDs. */
@@ -57,7 +57,7 @@ export function ControlSurface({
 }: ControlSurfaceProps): ReactElement {
   const sessionRef = useRef<InputSession | null>(null);
   const animatedControls = useMemo(
-    () => controls.map((control) => ({ ...control, feedback: makeMutable(RESTING_FEEDBACK) })),
+    () => controls.map((control) => ({ ...control, feedback: makeMutable(IDLE_FEEDBACK) })),
     [controls],
   );
 

@@ -10,7 +10,6 @@ import { rasterize } from './rasterize';
 
 type Elements = readonly LayoutElement[];
 
-const CANVAS_BOUNDS = { x: 0, y: 0, ...REFERENCE_CANVAS };
 /** JPEG encodes about four times faster than PNG. */
 const JPEG_QUALITY = 95;
 
@@ -27,9 +26,10 @@ export function renderThumbnail(elements: Elements, pixelWidth: number, fonts: C
   const cachedThumbnail = thumbnailsByElements.get(elements);
   if (cachedThumbnail && cachedThumbnail.pixelWidth >= pixelWidth) return cachedThumbnail.uri;
 
-  const image = rasterize(CANVAS_BOUNDS, pixelWidth / CANVAS_BOUNDS.width, (canvas) => {
+  const image = rasterize(REFERENCE_CANVAS, pixelWidth / REFERENCE_CANVAS.width, (canvas) => {
     canvas.clear(Skia.Color(colors.thumbnail));
-    for (const control of placeControls(elements, CANVAS_BOUNDS, 1)) drawIdleControl(canvas, control, fonts);
+    for (const control of placeControls(elements, REFERENCE_CANVAS, 1))
+      drawIdleControl(canvas, control, fonts);
   });
   const uri = `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)}`;
   image.dispose();

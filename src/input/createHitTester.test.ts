@@ -1,4 +1,5 @@
-import { addOffset, createElement, createSessionFixture } from '../../test/input/createSessionFixture';
+import { addOffset, createSessionFixture } from '../../test/fixtures/createSessionFixture';
+import { createElement } from '../../test/fixtures/elements';
 import { PRESETS } from '../model/presets';
 import type { Point } from '../model/shapes';
 

@@ -1,6 +1,7 @@
 import type { PlacedControl } from '../model/geometry';
 import {
   getCenter,
+  getDistance,
   getDistanceToShape,
   getGap,
   isCircle,
@@ -8,8 +9,6 @@ import {
   type Rect,
   type Shape,
 } from '../model/shapes';
-
-import { getDistance } from './pointer';
 
 /** How far a hit area extends beyond the drawing. */
 export const HIT_MARGIN_DP = 12;

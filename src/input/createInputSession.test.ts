@@ -1,5 +1,6 @@
 import { NOTHING_HELD, type TvState } from '../../dev/tv/tvState';
-import { addOffset, createElement, createSessionFixture } from '../../test/input/createSessionFixture';
+import { addOffset, createSessionFixture } from '../../test/fixtures/createSessionFixture';
+import { createElement } from '../../test/fixtures/elements';
 import { BINDINGS_BY_ELEMENT_TYPE, ELEMENT_TYPES, type Binding, type ElementType } from '../model/bindings';
 import type { LayoutElement } from '../model/layout';
 import { PRESETS } from '../model/presets';

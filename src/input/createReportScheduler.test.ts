@@ -1,5 +1,5 @@
 import { getGamepadButtonMask, MOUSE_BUTTON_MASKS, NEUTRAL_GAMEPAD } from '../../modules/hid-device/src';
-import { createSchedulerFixture } from '../../test/input/createSchedulerFixture';
+import { createSchedulerFixture } from '../../test/fixtures/createSchedulerFixture';
 
 import { ANALOG_DELAY_MS, REPORT_INTERVAL_MS } from './createReportScheduler';
 import { MAX_QUEUE_LENGTH } from './scheduler/createDigitalQueue';

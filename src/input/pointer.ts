@@ -1,4 +1,4 @@
-import type { Point } from '../model/shapes';
+import { getDistance, type Point } from '../model/shapes';
 
 export const TAP_MAX_DURATION_MS = 200;
 export const TAP_SLOP_DP = 8;
@@ -15,12 +15,6 @@ export type Pointer = {
   /** Has never been `TAP_SLOP_DP` or more from `origin`. */
   isStationary: boolean;
 };
-
-export function getDistance(first: Point, second: Point): number {
-  const deltaX = first.x - second.x;
-  const deltaY = first.y - second.y;
-  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
-}
 
 export function createPointer(position: Point, timeMs: number): Pointer {
   return { origin: position, downTimeMs: timeMs, position, delta: { x: 0, y: 0 }, isStationary: true };

@@ -3,7 +3,8 @@ import {
   DEVICE_MOTION_INTERVAL_MS,
   type MotionState,
 } from '../../dev/fakes/createFakeMotionSensors';
-import { createElement, createSessionFixture } from '../../test/input/createSessionFixture';
+import { createSessionFixture } from '../../test/fixtures/createSessionFixture';
+import { createElement } from '../../test/fixtures/elements';
 
 import { startTiltTracking, type LandscapeSide } from './startTiltTracking';
 

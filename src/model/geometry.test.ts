@@ -1,9 +1,8 @@
-import { fitCanvas, getElementShape, placeControls, placeCornerButtons } from './geometry';
+import { fitCanvas, getElementShape, placeControls, placeCornerButtons, REFERENCE_CANVAS } from './geometry';
 import { elementsSchema } from './layoutSchema';
 import { PRESET_LAYOUTS, PRESETS } from './presets';
 import { getGap, isCircle } from './shapes';
 
-const REFERENCE_AREA = { x: 0, y: 0, width: 800, height: 360 };
 const TOLERANCE_DP = 1e-6;
 const SCREEN_SIZES = [
   [640, 360],
@@ -26,7 +25,7 @@ function findControlsOutside(controls, area) {
 }
 
 function getControlWidth(binding, buttonScale) {
-  const controls = placeControls(PRESETS.classic.elements, REFERENCE_AREA, buttonScale);
+  const controls = placeControls(PRESETS.classic.elements, REFERENCE_CANVAS, buttonScale);
   return controls.find(({ element }) => element.binding === binding).shape.width;
 }
 
@@ -42,7 +41,7 @@ test('centres an undistorted canvas in a taller area', () => {
 test('keeps a stick round in a frame that is not square', () => {
   const stick = { ...PRESETS.arcade.elements.find(({ type }) => type === 'stick'), w: 0.5, h: 0.25 };
 
-  expect(isCircle(getElementShape(stick, REFERENCE_AREA))).toBe(true);
+  expect(isCircle(getElementShape(stick, REFERENCE_CANVAS))).toBe(true);
 });
 
 test.each(['A', 'B', 'X', 'Y'])("grows Classic's %s button to the full 130 %%", (binding) => {
@@ -86,7 +85,7 @@ describe.each(PRESET_LAYOUTS)('$name', ({ elements }) => {
 
     test("keeps each control's proportions", () => {
       for (const { element, shape } of controls) {
-        const referenceShape = getElementShape(element, REFERENCE_AREA);
+        const referenceShape = getElementShape(element, REFERENCE_CANVAS);
         expect(shape.height / shape.width).toBeCloseTo(referenceShape.height / referenceShape.width);
         expect(shape.cornerRadius / shape.width).toBeCloseTo(
           referenceShape.cornerRadius / referenceShape.width,

@@ -1,17 +1,8 @@
-import { hasBinding, type LayoutElement } from './layout';
-import {
-  createCircle,
-  getCenter,
-  getGap,
-  scaleShape,
-  shiftInside,
-  type Rect,
-  type Shape,
-  type Size,
-} from './shapes';
+import { hasBinding, type ElementFrame, type LayoutElement } from './layout';
+import { createCircle, getCenter, getGap, scaleShape, shiftInside, type Rect, type Shape } from './shapes';
 
-/** The canvas size in dp on which presets and artwork are specified. Its aspect ratio is 20:9. */
-export const REFERENCE_CANVAS: Size = { width: 800, height: 360 };
+/** The 20:9 canvas, in dp, on which presets, artwork and the editing rules are specified. */
+export const REFERENCE_CANVAS: Rect = { x: 0, y: 0, width: 800, height: 360 };
 
 /** The touch target of the menu handle and of the remote shortcut. */
 export const CORNER_BUTTON_SIZE_DP = 48;
@@ -42,18 +33,22 @@ export function fitCanvas(area: Rect): Rect {
   return { x: area.x + (area.width - width) / 2, y: area.y + (area.height - height) / 2, width, height };
 }
 
+export function convertFrameToRect({ x, y, w, h }: ElementFrame, canvas: Rect = REFERENCE_CANVAS): Rect {
+  return {
+    x: canvas.x + x * canvas.width,
+    y: canvas.y + y * canvas.height,
+    width: w * canvas.width,
+    height: h * canvas.height,
+  };
+}
+
 export function isAlwaysRound({ type }: Pick<LayoutElement, 'type'>): boolean {
   return type === 'stick' || type === 'dpad' || type === 'tilt';
 }
 
 /** The outline of `element` on `canvas` at a button size of 100 %. */
 export function getElementShape(element: LayoutElement, canvas: Rect): Shape {
-  const rect = {
-    x: canvas.x + element.x * canvas.width,
-    y: canvas.y + element.y * canvas.height,
-    width: element.w * canvas.width,
-    height: element.h * canvas.height,
-  };
+  const rect = convertFrameToRect(element, canvas);
   const shortSide = Math.min(rect.width, rect.height);
   const isSquare = Math.abs(rect.width - rect.height) < shortSide * CIRCLE_TOLERANCE;
   if (isAlwaysRound(element) || (element.type === 'button' && isSquare)) {
@@ -67,7 +62,7 @@ export function getElementShape(element: LayoutElement, canvas: Rect): Shape {
   return { ...rect, cornerRadius };
 }
 
-export type CornerButtons = {
+export type CornerButtonShapes = {
   menuHandle: Shape;
   /** Null unless the layout moves the pointer. */
   remoteShortcut: Shape | null;
@@ -78,7 +73,7 @@ export function placeCornerButtons(
   elements: readonly LayoutElement[],
   area: Rect,
   diameter: number = CORNER_BUTTON_SIZE_DP,
-): CornerButtons {
+): CornerButtonShapes {
   const x = area.x + area.width - diameter / 2;
   return {
     menuHandle: createCircle({ x, y: area.y + area.height - diameter / 2 }, diameter),
@@ -86,6 +81,12 @@ export function placeCornerButtons(
       ? createCircle({ x, y: area.y + diameter / 2 }, diameter)
       : null,
   };
+}
+
+/** The areas that the Controller's own buttons take when it plays `elements`. */
+export function getReservedAreas(elements: readonly LayoutElement[], area: Rect = REFERENCE_CANVAS): Shape[] {
+  const { menuHandle, remoteShortcut } = placeCornerButtons(elements, area);
+  return remoteShortcut ? [menuHandle, remoteShortcut] : [menuHandle];
 }
 
 /**
@@ -98,8 +99,7 @@ export function placeControls(
   buttonScale: number,
 ): PlacedControl[] {
   const canvas = fitCanvas(safeArea);
-  const { menuHandle, remoteShortcut } = placeCornerButtons(elements, safeArea);
-  const obstacles = remoteShortcut ? [menuHandle, remoteShortcut] : [menuHandle];
+  const obstacles = getReservedAreas(elements, safeArea);
   const controls = elements.map((element) => ({
     element,
     shape: scaleShape(getElementShape(element, canvas), Math.min(buttonScale, 1)),

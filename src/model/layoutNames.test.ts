@@ -2,11 +2,11 @@ import * as fc from 'fast-check';
 
 import { createCustomLayout } from '../../test/fixtures/layouts';
 
-import { createCopyName, createUniqueNameSchema, renameClashingLayouts } from './layoutNames';
+import { createCopyName, createUniqueNameSchema, renameConflictingLayouts } from './layoutNames';
 
 function getNamesAfterRenaming(incomingNames: string[], existingNames: string[]): string[] {
   const layouts = incomingNames.map((name) => createCustomLayout(name));
-  return renameClashingLayouts(layouts, existingNames).map(({ name }) => name);
+  return renameConflictingLayouts(layouts, existingNames).map(({ name }) => name);
 }
 
 describe('createUniqueNameSchema', () => {
@@ -54,7 +54,7 @@ describe('createCopyName', () => {
   });
 });
 
-describe('renameClashingLayouts', () => {
+describe('renameConflictingLayouts', () => {
   test('numbers a name that exists in another letter case', () => {
     expect(getNamesAfterRenaming(['FIGHTER', 'Racer'], ['Fighter'])).toEqual(['FIGHTER (2)', 'Racer']);
   });

@@ -35,7 +35,7 @@ export function createCopyName(name: string, existingNames: readonly string[]): 
 }
 
 /** Renames each layout whose name is in `existingNames` or on an earlier layout to "Name (2)", "Name (3)", … */
-export function renameClashingLayouts(
+export function renameConflictingLayouts(
   layouts: readonly Layout[],
   existingNames: readonly string[],
 ): Layout[] {

@@ -20,7 +20,7 @@ const MAX_ELEMENT_ID_LENGTH = 64;
 const OUT_OF_BOUNDS_MESSAGE = 'Move this control back inside the screen.';
 
 /** Counts code points, so that a character outside the Basic Multilingual Plane counts once. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return [...text].length;
 }
 

@@ -15,6 +15,12 @@ export function getCenter(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
 
+export function getDistance(first: Point, second: Point): number {
+  const deltaX = first.x - second.x;
+  const deltaY = first.y - second.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+}
+
 export function createCircle(center: Point, diameter: number): Shape {
   const radius = diameter / 2;
   return {

@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 
-import { closeToRect, createElementAt } from '../../test/fixtures/createElementAt';
+import { closeToRect } from '../../test/fixtures/closeToRect';
 import { createStoreFixture } from '../../test/fixtures/createStoreFixture';
+import { createElementAt } from '../../test/fixtures/elements';
 import { BINDINGS_BY_ELEMENT_TYPE, ELEMENT_TYPES } from '../model/bindings';
-import { convertFrameToRect, getReferenceShape, getReservedAreas } from '../model/editing/frames';
+import { getReferenceShape } from '../model/editing/frames';
 import { createElement, duplicateElement } from '../model/editing/newElements';
 import { CORNERS, moveElement, nudgeElement, resizeElement, scaleElement } from '../model/editing/transforms';
-import { isAlwaysRound } from '../model/geometry';
+import { convertFrameToRect, getReservedAreas, isAlwaysRound } from '../model/geometry';
 import { BUTTON_MODES, MAX_ELEMENT_COUNT, type LayoutElement } from '../model/layout';
 import { elementSchema } from '../model/layoutSchema';
 import { PRESET_LAYOUTS } from '../model/presets';

@@ -1,5 +1,5 @@
 import type { Layout } from '../model/layout';
-import { renameClashingLayouts } from '../model/layoutNames';
+import { renameConflictingLayouts } from '../model/layoutNames';
 import { PRESET_LAYOUTS } from '../model/presets';
 import type { Files } from '../services/Services';
 import {
@@ -51,7 +51,7 @@ async function pickLayoutFile(files: Files): Promise<LayoutFileResult | null> {
 function addLayouts(incomingLayouts: readonly Layout[]): Thunk<ImportOutcome, RootState> {
   return (dispatch, getState, { services, storage }) => {
     const usedIds = new Set([...PRESET_LAYOUTS.map(({ id }) => id), ...storage.layouts.getAllIds()]);
-    const renamedLayouts = renameClashingLayouts(incomingLayouts, selectCustomLayoutNames(getState()));
+    const renamedLayouts = renameConflictingLayouts(incomingLayouts, selectCustomLayoutNames(getState()));
     const layouts = renamedLayouts.map((layout) => {
       const id = usedIds.has(layout.id) ? services.createUuid() : layout.id;
       usedIds.add(id);

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { KeyValueStore } from '../services/Services';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(STORAGE_FORMAT_VERSION), data: z.unknown() });
 

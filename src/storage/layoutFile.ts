@@ -32,7 +32,7 @@ function serializeLayouts(layouts: readonly Layout[]): string[] {
 }
 
 /** Replaces what file systems reserve, and what has a meaning in a file URI. */
-function toFileNameStem(title: string): string {
+function convertToFileNameStem(title: string): string {
   return title.replace(/[\u0000-\u001F\u007F"#%*./:<>?[\\\]^`{|}]+/g, ' ').trim() || 'Layout';
 }
 
@@ -41,7 +41,7 @@ export function createExportFiles(layouts: readonly Layout[], title: string): Ex
   const texts = serializeLayouts(layouts);
   return texts.map((text, index) => {
     const partSuffix = texts.length > 1 ? ` ${index + 1} of ${texts.length}` : '';
-    return { fileName: `${toFileNameStem(title)}${partSuffix}.json`, text };
+    return { fileName: `${convertToFileNameStem(title)}${partSuffix}.json`, text };
   });
 }
 

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { countDuring, installCounters } from '../../bench/browser/counters';
-import { createElementAt } from '../fixtures/createElementAt';
+import { createElementAt } from '../fixtures/elements';
 import { createCustomLayout, createFullLayouts } from '../fixtures/layouts';
 
 import { expect, getBounds, getPoint, test } from './support';

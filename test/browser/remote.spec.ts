@@ -1,4 +1,4 @@
-import { createSavedDevice, PAIRED_TV } from '../connection/devices';
+import { createSavedDevice, PAIRED_TV } from '../fixtures/devices';
 
 import { expect, test } from './support';
 import { getButton, openWithKnownTv } from './support/connection';

@@ -1,12 +1,12 @@
 import type { FakeBluetooth } from '../../dev/fakes/createFakeBluetooth';
 import { createInputSession, type InputSession } from '../../src/input/createInputSession';
 import type { TouchPoint } from '../../src/input/types';
-import { placeControls } from '../../src/model/geometry';
+import { placeControls, REFERENCE_CANVAS } from '../../src/model/geometry';
 import { DEFAULT_SETTINGS } from '../../src/model/settings';
-import { createLinkedRuntime } from '../input/createLinkedRuntime';
-import { addOffset, SCREEN_BOUNDS } from '../input/createSessionFixture';
+import { createLinkedRuntime } from '../fixtures/createLinkedRuntime';
+import { addOffset } from '../fixtures/createSessionFixture';
 
-import { createInputLedger, type InputLedger } from './createInputLedger';
+import { createInputRecorder, type InputRecorder } from './createInputRecorder';
 import { MAX_OUTAGE_MS, type SoakAction, type SoakLayout } from './soakActions';
 
 const SETTLE_DURATION_MS = 500;
@@ -16,7 +16,7 @@ const MIN_OUTAGE_SPACING_MS = MAX_OUTAGE_MS + SETTLE_DURATION_MS;
 export type SoakResult = {
   bluetooth: FakeBluetooth;
   /** Covers the time since the link last came up. */
-  ledger: InputLedger;
+  recorder: InputRecorder;
 };
 
 /**
@@ -31,17 +31,17 @@ export async function playActions(
   const { runtime, services, clock, waitForStatus } = await createLinkedRuntime();
   const { bluetooth, activity } = services;
   const touchesByPointerId = new Map<number, TouchPoint>();
-  let controls = placeControls(firstLayout.elements, SCREEN_BOUNDS, firstLayout.buttonScale);
-  let ledger = createInputLedger(runtime.reportScheduler, bluetooth);
+  let controls = placeControls(firstLayout.elements, REFERENCE_CANVAS, firstLayout.buttonScale);
+  let recorder = createInputRecorder(runtime.reportScheduler, bluetooth);
   let session = startSession();
   let nextOutageTimeMs = 0;
 
   function startSession(): InputSession {
     return createInputSession({
       controls,
-      screenBounds: SCREEN_BOUNDS,
+      screenBounds: REFERENCE_CANVAS,
       settings: DEFAULT_SETTINGS,
-      scheduler: ledger.scheduler,
+      scheduler: recorder.scheduler,
       clock: runtime.clock,
       playHaptic() {},
       showFeedback() {},
@@ -71,7 +71,7 @@ export async function playActions(
     session.releaseAll();
     bluetooth.restoreLink();
     await waitForStatus('connected');
-    ledger = createInputLedger(runtime.reportScheduler, bluetooth);
+    recorder = createInputRecorder(runtime.reportScheduler, bluetooth);
     session = startSession();
   }
 
@@ -79,7 +79,7 @@ export async function playActions(
     const heldTouch = 'pointerId' in action ? touchesByPointerId.get(action.pointerId) : undefined;
     switch (action.type) {
       case 'touch': {
-        const shape = controls[action.controlIndex % controls.length]?.shape ?? SCREEN_BOUNDS;
+        const shape = controls[action.controlIndex % controls.length]?.shape ?? REFERENCE_CANVAS;
         const position = addOffset(shape, shape.width * action.fraction.x, shape.height * action.fraction.y);
         return heldTouch
           ? liftPointer(heldTouch)
@@ -96,7 +96,7 @@ export async function playActions(
         return touchesByPointerId.clear();
       case 'switchLayout':
         session.releaseAll();
-        controls = placeControls(action.layout.elements, SCREEN_BOUNDS, action.layout.buttonScale);
+        controls = placeControls(action.layout.elements, REFERENCE_CANVAS, action.layout.buttonScale);
         session = startSession();
         return;
       case 'background':
@@ -122,5 +122,5 @@ export async function playActions(
   // Only a latched toggle needs more than lifted fingers and a level phone.
   if (controls.some(({ element }) => element.mode === 'toggle')) session.releaseAll();
   clock.advanceByMs(SETTLE_DURATION_MS);
-  return { bluetooth, ledger };
+  return { bluetooth, recorder };
 }

@@ -30,13 +30,13 @@ function assertAfterRandomPlay(checkResult: (result: SoakResult) => void): Promi
 }
 
 test('every press arrives while the link is up', () =>
-  assertAfterRandomPlay(({ ledger }) => {
-    expect(ledger.getReceivedPressCounts()).toEqual(ledger.getExpectedPressCounts());
+  assertAfterRandomPlay(({ recorder }) => {
+    expect(recorder.getReceivedPressCounts()).toEqual(recorder.getExpectedPressCounts());
   }));
 
 test('pointer and wheel distance is conserved up to the backlog limit', () =>
-  assertAfterRandomPlay(({ ledger }) => {
-    expect(ledger.getMovementError()).toBeLessThanOrEqual(MAX_MOVEMENT_ERROR);
+  assertAfterRandomPlay(({ recorder }) => {
+    expect(recorder.getMovementError()).toBeLessThanOrEqual(MAX_MOVEMENT_ERROR);
   }));
 
 test('the TV ends with nothing held', () =>

@@ -11,10 +11,10 @@ import {
   type SkRRect,
 } from '@shopify/react-native-skia';
 
-import { createCircle, type Point, type Rect, type Shape } from '../../model/shapes';
+import { createCircle, getCenter, type Point, type Rect, type Shape } from '../../model/shapes';
 import { controlColors } from '../../ui/theme';
 
-export const ORIGIN: Point = { x: 0, y: 0 };
+const ORIGIN: Point = { x: 0, y: 0 };
 export const BORDER_WIDTH_DP = 1.25;
 /** How far a glow reaches beyond its outline: wider than a thumb that covers a face button. */
 export const GLOW_MARGIN_DP = 40;
@@ -34,7 +34,7 @@ export type PaintOptions = {
 
 function applyGradient(paint: SkPaint, { direction, colors, bounds }: Gradient): void {
   const stops = colors.map((color) => Skia.Color(color));
-  const center = { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 };
+  const center = getCenter(bounds);
   const top = { x: center.x, y: bounds.y };
   const bottom = { x: center.x, y: bounds.y + bounds.height };
   const shader =
@@ -64,12 +64,12 @@ export function drawWithPaint(options: PaintOptions, draw: (paint: SkPaint) => v
   paint.dispose();
 }
 
-export function toRoundedRect({ x, y, width, height, cornerRadius }: Shape): SkRRect {
+export function convertToRoundedRect({ x, y, width, height, cornerRadius }: Shape): SkRRect {
   return { rect: { x, y, width, height }, rx: cornerRadius, ry: cornerRadius };
 }
 
 export function drawShape(canvas: SkCanvas, shape: Shape, options: PaintOptions): void {
-  drawWithPaint(options, (paint) => canvas.drawRRect(toRoundedRect(shape), paint));
+  drawWithPaint(options, (paint) => canvas.drawRRect(convertToRoundedRect(shape), paint));
 }
 
 export function drawCircle(canvas: SkCanvas, radius: number, options: PaintOptions): void {

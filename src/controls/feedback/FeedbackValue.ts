@@ -12,7 +12,7 @@ export type FeedbackValue = SharedValue<FeedbackState>;
 
 export type FeedbackProps = { context: ArtworkContext; feedback: FeedbackValue };
 
-export const RESTING_FEEDBACK: FeedbackState = { intensity: 0, x: 0, y: 0 };
+export const IDLE_FEEDBACK: FeedbackState = { intensity: 0, x: 0, y: 0 };
 
 /** A press shows at once; only a release animates. */
 export function showFeedback(
@@ -24,8 +24,8 @@ export function showFeedback(
     value.set({ intensity: 1, x, y });
   } else if (type === 'touchpad') {
     // The touch mark would fly to the pad's corner if its position animated to 0.
-    value.set(RESTING_FEEDBACK);
+    value.set(IDLE_FEEDBACK);
   } else {
-    value.set(withTiming(RESTING_FEEDBACK, { duration: RELEASE_DURATION_MS }));
+    value.set(withTiming(IDLE_FEEDBACK, { duration: RELEASE_DURATION_MS }));
   }
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { colors } from '../../ui/theme';
-import { toRoundedRect } from '../artwork/primitives';
+import { convertToRoundedRect } from '../artwork/primitives';
 
 import type { FeedbackProps } from './FeedbackValue';
 import { useIntensity } from './useIntensity';
@@ -13,7 +13,7 @@ const TOUCH_MARK_RADIUS_DP = 34;
 
 export function TouchpadFeedback({ context: { shape }, feedback }: FeedbackProps): ReactElement {
   const { x, y, width, height } = shape;
-  const outline = toRoundedRect(shape);
+  const outline = convertToRoundedRect(shape);
   const markCenter = useDerivedValue(() => ({
     x: x + feedback.get().x * width,
     y: y + feedback.get().y * height,

@@ -1,4 +1,5 @@
-import { createElement, createSessionFixture } from '../../../test/input/createSessionFixture';
+import { createSessionFixture } from '../../../test/fixtures/createSessionFixture';
+import { createElement } from '../../../test/fixtures/elements';
 import type { ButtonMode } from '../../model/layout';
 import { TURBO_STEP_MS } from '../createTurboPhase';
 

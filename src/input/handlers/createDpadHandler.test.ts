@@ -1,5 +1,6 @@
 import { HAT_DIRECTIONS } from '../../../dev/tv/tvState';
-import { addOffset, createElement, createSessionFixture } from '../../../test/input/createSessionFixture';
+import { addOffset, createSessionFixture } from '../../../test/fixtures/createSessionFixture';
+import { createElement } from '../../../test/fixtures/elements';
 import { DPAD_ARM_HALF_WIDTH_RATIO } from '../../model/geometry';
 import type { Point } from '../../model/shapes';
 

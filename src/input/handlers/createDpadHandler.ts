@@ -1,7 +1,6 @@
 import { DPAD_ARM_HALF_WIDTH_RATIO, type PlacedControl } from '../../model/geometry';
-import { getCenter, type Point } from '../../model/shapes';
+import { getCenter, getDistance, type Point } from '../../model/shapes';
 import { addVector } from '../inputState';
-import { getDistance } from '../pointer';
 
 import type { ControlHandler, HandlerContext } from './ControlHandler';
 import { getDirection, isNewDirection, NO_DIRECTION } from './direction';

@@ -1,4 +1,5 @@
-import { addOffset, createElement, createSessionFixture } from '../../../test/input/createSessionFixture';
+import { addOffset, createSessionFixture } from '../../../test/fixtures/createSessionFixture';
+import { createElement } from '../../../test/fixtures/elements';
 import type { Binding } from '../../model/bindings';
 import { TAP_AND_HOLD_TIMEOUT_MS, TAP_MAX_DURATION_MS, TAP_SLOP_DP } from '../pointer';
 

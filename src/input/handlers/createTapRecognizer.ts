@@ -1,6 +1,6 @@
 import { MOUSE_BUTTON_MASKS } from '../../../modules/hid-device/src';
-import type { Point } from '../../model/shapes';
-import { getDistance, isTap, TAP_AND_HOLD_TIMEOUT_MS, type Pointer } from '../pointer';
+import { getDistance, type Point } from '../../model/shapes';
+import { isTap, TAP_AND_HOLD_TIMEOUT_MS, type Pointer } from '../pointer';
 
 import type { HandlerContext, ControlPointerEvent } from './ControlHandler';
 

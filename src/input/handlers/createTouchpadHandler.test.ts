@@ -1,4 +1,4 @@
-import { addOffset, createSessionFixture } from '../../../test/input/createSessionFixture';
+import { addOffset, createSessionFixture } from '../../../test/fixtures/createSessionFixture';
 import { PRESETS } from '../../model/presets';
 import { TAP_AND_HOLD_TIMEOUT_MS, TAP_MAX_DURATION_MS } from '../pointer';
 

@@ -1,4 +1,5 @@
-import { createElement, createSessionFixture } from '../../../test/input/createSessionFixture';
+import { createSessionFixture } from '../../../test/fixtures/createSessionFixture';
+import { createElement } from '../../../test/fixtures/elements';
 
 const BOTTOM_Y = 230;
 

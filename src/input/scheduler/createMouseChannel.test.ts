@@ -1,5 +1,5 @@
 import { MOUSE_BUTTON_MASKS } from '../../../modules/hid-device/src';
-import { createSchedulerFixture } from '../../../test/input/createSchedulerFixture';
+import { createSchedulerFixture } from '../../../test/fixtures/createSchedulerFixture';
 import { REPORT_INTERVAL_MS } from '../createReportScheduler';
 
 import { CLICK_DURATION_MS } from './createMouseChannel';

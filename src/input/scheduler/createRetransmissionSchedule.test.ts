@@ -1,5 +1,5 @@
 import { MOUSE_BUTTON_MASKS, NEUTRAL_GAMEPAD, type GamepadReport } from '../../../modules/hid-device/src';
-import { createSchedulerFixture } from '../../../test/input/createSchedulerFixture';
+import { createSchedulerFixture } from '../../../test/fixtures/createSchedulerFixture';
 
 const BUTTON_PRESSED = { ...NEUTRAL_GAMEPAD, buttons: 1 };
 const RELEASE_TIME_MS = 1000;

@@ -1,39 +1,21 @@
-import { getElementShape, placeCornerButtons, REFERENCE_CANVAS } from '../geometry';
+import { convertFrameToRect, getElementShape, getReservedAreas, REFERENCE_CANVAS } from '../geometry';
 import { MAX_ELEMENT_SIZE, MIN_ELEMENT_SIZE, type ElementFrame, type LayoutElement } from '../layout';
 import { clamp, shiftInside, type Rect, type Shape } from '../shapes';
 
-/** The editing rules measure in dp on this rectangle, where both axes have the same scale. */
-export const CANVAS_RECT: Rect = { x: 0, y: 0, ...REFERENCE_CANVAS };
-
-export function convertFrameToRect({ x, y, w, h }: ElementFrame, canvas: Rect = CANVAS_RECT): Rect {
-  return {
-    x: canvas.x + x * canvas.width,
-    y: canvas.y + y * canvas.height,
-    width: w * canvas.width,
-    height: h * canvas.height,
-  };
-}
-
 /** The nearest frame that satisfies the layout's size limits and bounds. */
 export function convertRectToFrame(rect: Rect): ElementFrame {
-  const w = clamp(rect.width / CANVAS_RECT.width, MIN_ELEMENT_SIZE, MAX_ELEMENT_SIZE);
-  const h = clamp(rect.height / CANVAS_RECT.height, MIN_ELEMENT_SIZE, MAX_ELEMENT_SIZE);
+  const w = clamp(rect.width / REFERENCE_CANVAS.width, MIN_ELEMENT_SIZE, MAX_ELEMENT_SIZE);
+  const h = clamp(rect.height / REFERENCE_CANVAS.height, MIN_ELEMENT_SIZE, MAX_ELEMENT_SIZE);
   return {
-    x: clamp(rect.x / CANVAS_RECT.width, 0, 1 - w),
-    y: clamp(rect.y / CANVAS_RECT.height, 0, 1 - h),
+    x: clamp(rect.x / REFERENCE_CANVAS.width, 0, 1 - w),
+    y: clamp(rect.y / REFERENCE_CANVAS.height, 0, 1 - h),
     w,
     h,
   };
 }
 
 export function getReferenceShape(element: LayoutElement): Shape {
-  return getElementShape(element, CANVAS_RECT);
-}
-
-/** The areas that the Controller's own buttons take when it plays `elements`. */
-export function getReservedAreas(elements: readonly LayoutElement[]): Shape[] {
-  const { menuHandle, remoteShortcut } = placeCornerButtons(elements, CANVAS_RECT);
-  return remoteShortcut ? [menuHandle, remoteShortcut] : [menuHandle];
+  return getElementShape(element, REFERENCE_CANVAS);
 }
 
 /** Absorbs the floating-point error of converting between frames and rectangles. */
@@ -41,7 +23,7 @@ export const TOLERANCE_DP = 1e-6;
 
 /** Moves `rect` out of a right-hand corner's `area`, sideways or vertically, whichever is shorter. */
 function shiftOutOfCorner(rect: Rect, area: Rect): Rect {
-  const isTopCorner = area.y === CANVAS_RECT.y;
+  const isTopCorner = area.y === REFERENCE_CANVAS.y;
   const overlapX = rect.x + rect.width - area.x;
   const overlapY = isTopCorner ? area.y + area.height - rect.y : rect.y + rect.height - area.y;
   if (Math.min(overlapX, overlapY) <= TOLERANCE_DP) return rect;
@@ -55,7 +37,7 @@ export function placeElement(
   rect: Rect,
   reservedAreas: readonly Rect[],
 ): LayoutElement {
-  const allowedRect = reservedAreas.reduce(shiftOutOfCorner, shiftInside(rect, CANVAS_RECT));
+  const allowedRect = reservedAreas.reduce(shiftOutOfCorner, shiftInside(rect, REFERENCE_CANVAS));
   return { ...element, ...convertRectToFrame(allowedRect) };
 }
 
@@ -71,7 +53,7 @@ export function clearReservedAreas(elements: readonly LayoutElement[]): LayoutEl
 
 export function isSameFrame(first: ElementFrame, second: ElementFrame): boolean {
   const keys = ['x', 'y', 'w', 'h'] as const;
-  return keys.every((key) => Math.abs(first[key] - second[key]) * CANVAS_RECT.width < TOLERANCE_DP);
+  return keys.every((key) => Math.abs(first[key] - second[key]) * REFERENCE_CANVAS.width < TOLERANCE_DP);
 }
 
 export function mirrorElements(elements: readonly LayoutElement[]): LayoutElement[] {

@@ -1,4 +1,4 @@
-import { createElementAt } from '../../../test/fixtures/createElementAt';
+import { createElementAt } from '../../../test/fixtures/elements';
 import { ELEMENT_TYPES, type ElementType } from '../bindings';
 import { MAX_ELEMENT_COUNT, type LayoutElement } from '../layout';
 import { elementsSchema } from '../layoutSchema';

@@ -1,9 +1,10 @@
 import { BINDINGS_BY_ELEMENT_TYPE, type Binding, type ElementType } from '../bindings';
+import { getReservedAreas, REFERENCE_CANVAS } from '../geometry';
 import { hasBinding, type LayoutElement } from '../layout';
 import { PRESETS } from '../presets';
-import { getCenter, getGap, type Point, type Shape, type Size } from '../shapes';
+import { getCenter, getDistance, getGap, type Point, type Shape, type Size } from '../shapes';
 
-import { CANVAS_RECT, convertRectToFrame, getReferenceShape, getReservedAreas, placeElement } from './frames';
+import { convertRectToFrame, getReferenceShape, placeElement } from './frames';
 
 const DEFAULT_SIZES: Record<ElementType, Size> = {
   button: { width: 56, height: 56 },
@@ -29,7 +30,7 @@ function chooseBinding(type: ElementType, elements: readonly LayoutElement[]): B
 /** Where Classic has this binding, so that a layout built with taps alone is playable. */
 function getPreferredCenter(binding: Binding): Point {
   const classicElement = PRESETS.classic.elements.find((element) => element.binding === binding);
-  return getCenter(classicElement ? getReferenceShape(classicElement) : CANVAS_RECT);
+  return getCenter(classicElement ? getReferenceShape(classicElement) : REFERENCE_CANVAS);
 }
 
 /** The coordinates that are a whole number of search steps from `origin`, and inside the margins of `0..max`. */
@@ -44,13 +45,12 @@ function moveToFreePosition(element: LayoutElement, elements: readonly LayoutEle
   const shape = getReferenceShape(element);
   const reservedAreas = getReservedAreas([element, ...elements]);
   const obstacles = [...elements.map(getReferenceShape), ...reservedAreas];
-  const getDistance = ({ x, y }: Point): number => Math.hypot(x - shape.x, y - shape.y);
 
-  const candidates: Shape[] = listSearchCoordinates(shape.y, CANVAS_RECT.height - shape.height)
+  const candidates: Shape[] = listSearchCoordinates(shape.y, REFERENCE_CANVAS.height - shape.height)
     .flatMap((y) =>
-      listSearchCoordinates(shape.x, CANVAS_RECT.width - shape.width).map((x) => ({ ...shape, x, y })),
+      listSearchCoordinates(shape.x, REFERENCE_CANVAS.width - shape.width).map((x) => ({ ...shape, x, y })),
     )
-    .sort((first, second) => getDistance(first) - getDistance(second));
+    .sort((first, second) => getDistance(first, shape) - getDistance(second, shape));
 
   let best = { shape, gap: -Infinity };
   for (const candidate of candidates) {

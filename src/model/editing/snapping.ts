@@ -1,6 +1,7 @@
+import { REFERENCE_CANVAS } from '../geometry';
 import type { Rect } from '../shapes';
 
-import { CANVAS_RECT, TOLERANCE_DP } from './frames';
+import { TOLERANCE_DP } from './frames';
 
 export const GRID_STEP_DP = 10;
 const SNAP_DISTANCE_DP = 8;
@@ -31,7 +32,7 @@ export function roundToGrid(value: number): number {
 }
 
 function getCenterLines(neighbors: readonly Rect[], axis: Axis): number[] {
-  return [...neighbors, CANVAS_RECT].map((rect) => getSpan(rect, axis).center);
+  return [...neighbors, REFERENCE_CANVAS].map((rect) => getSpan(rect, axis).center);
 }
 
 function snapAxis(rect: Rect, neighbors: readonly Rect[], axis: Axis): number {

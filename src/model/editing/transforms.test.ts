@@ -1,7 +1,9 @@
-import { closeToRect, createElementAt } from '../../../test/fixtures/createElementAt';
+import { closeToRect } from '../../../test/fixtures/closeToRect';
+import { createElementAt } from '../../../test/fixtures/elements';
+import { convertFrameToRect } from '../geometry';
 import { isCircle } from '../shapes';
 
-import { convertFrameToRect, getReferenceShape } from './frames';
+import { getReferenceShape } from './frames';
 import { moveElement, nudgeElement, resizeElement, scaleElement } from './transforms';
 
 const BOTTOM_RIGHT = { x: 1, y: 1 } as const;

@@ -1,8 +1,8 @@
-import { isAlwaysRound } from '../geometry';
+import { convertFrameToRect, getReservedAreas, isAlwaysRound, REFERENCE_CANVAS } from '../geometry';
 import { MAX_ELEMENT_SIZE, MIN_ELEMENT_SIZE, type LayoutElement } from '../layout';
 import { clamp, getCenter, type Point, type Rect, type Size } from '../shapes';
 
-import { CANVAS_RECT, convertFrameToRect, getReservedAreas, placeElement } from './frames';
+import { placeElement } from './frames';
 import { findSnapTarget, getSpan, roundToGrid, snapPosition, type Axis } from './snapping';
 
 /** The direction of a corner from the centre: -1 is left or up, 1 is right or down. */
@@ -18,7 +18,7 @@ export const CORNERS: readonly Corner[] = [
 /** A resized button becomes a circle while its sides differ by less than this fraction of the longer one. */
 const CIRCLE_SNAP_RATIO = 0.18;
 
-const MIN_DIAMETER_DP = MIN_ELEMENT_SIZE * CANVAS_RECT.width;
+const MIN_DIAMETER_DP = MIN_ELEMENT_SIZE * REFERENCE_CANVAS.width;
 
 export function getCornerPoint(rect: Rect, corner: Corner): Point {
   return { x: corner.x < 0 ? rect.x : rect.x + rect.width, y: corner.y < 0 ? rect.y : rect.y + rect.height };
@@ -56,7 +56,7 @@ type LengthRules = { min: number; max: number; snapTargets: number[] };
 
 /** The lengths that one axis can have while its `anchor` edge stays fixed and the other lies in `direction`. */
 function getLengthRules(axis: Axis, anchor: number, direction: -1 | 1, references: Rect[]): LengthRules {
-  const canvasLength = getSpan(CANVAS_RECT, axis).length;
+  const canvasLength = getSpan(REFERENCE_CANVAS, axis).length;
   return {
     min: MIN_ELEMENT_SIZE * canvasLength,
     max: Math.min(MAX_ELEMENT_SIZE * canvasLength, direction < 0 ? anchor : canvasLength - anchor),

@@ -3,7 +3,7 @@ import Tv from 'lucide-react-native/icons/tv';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CornerButtons as CornerButtonShapes } from '../../model/geometry';
+import type { CornerButtonShapes } from '../../model/geometry';
 import type { Shape } from '../../model/shapes';
 import { selectConnection } from '../../state/connectionSlice';
 import { useAppSelector } from '../../state/hooks';

@@ -1,4 +1,4 @@
-import { createElementAt } from '../../../test/fixtures/createElementAt';
+import { createElementAt } from '../../../test/fixtures/elements';
 
 import { getElementCountError, getElementErrors, validateDraft } from './validateDraft';
 

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createVirtualClock } from '../../../dev/fakes/createVirtualClock';
-import { createSavedDevice, PAIRED_TV } from '../../../test/connection/devices';
+import { createSavedDevice, PAIRED_TV } from '../../../test/fixtures/devices';
 import { getRuntime } from '../../runtime/useRuntime';
 import { ServicesContext } from '../../services/ServicesContext';
 

@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { FakeHost } from '../../../dev/fakes/bluetooth/hosts';
 import type { FakePhone } from '../../../dev/fakes/bluetooth/phone';
 import type { FakeBluetoothStatus } from '../../../dev/fakes/createFakeBluetooth';
-import { createSavedDevice, PAIRED_TV } from '../../connection/devices';
+import { createSavedDevice, PAIRED_TV } from '../../fixtures/devices';
 
 import type { Phone } from './createPhone';
 

@@ -1,9 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
-import { closeToRect, createElementAt } from '../../../../test/fixtures/createElementAt';
+import { closeToRect } from '../../../../test/fixtures/closeToRect';
 import { createStoreFixture } from '../../../../test/fixtures/createStoreFixture';
-import { convertFrameToRect } from '../../../model/editing/frames';
+import { createElementAt } from '../../../../test/fixtures/elements';
+import { convertFrameToRect } from '../../../model/geometry';
 import { openDraft, selectSelectedElement } from '../../../state/editorSlice';
 
 import { ControlTarget } from './ControlTarget';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 
-import { convertFrameToRect } from '../../../model/editing/frames';
 import { GRID_STEP_DP } from '../../../model/editing/snapping';
 import { nudgeElement, scaleElement } from '../../../model/editing/transforms';
+import { convertFrameToRect } from '../../../model/geometry';
 import type { LayoutElement } from '../../../model/layout';
 import { elementSelected, frameChanged } from '../../../state/editorSlice';
 import { useAppDispatch } from '../../../state/hooks';

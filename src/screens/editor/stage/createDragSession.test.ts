@@ -1,7 +1,7 @@
-import { createElementAt } from '../../../../test/fixtures/createElementAt';
+import { createElementAt } from '../../../../test/fixtures/elements';
 import type { TouchPhase } from '../../../input/types';
-import { convertFrameToRect } from '../../../model/editing/frames';
 import { createElement } from '../../../model/editing/newElements';
+import { convertFrameToRect } from '../../../model/geometry';
 import { getCenter, type Point } from '../../../model/shapes';
 
 import { createDragSession, type DragContext } from './createDragSession';
@@ -51,7 +51,7 @@ test('a drag reports one change, on release', () => {
   expect(onFrameChange.mock.calls).toEqual([[{ ...button, x: 0.25 }]]);
 });
 
-test('a tap that wobbles moves nothing', () => {
+test('a touch that stays within the slop moves nothing', () => {
   const { drag, touch, onFrameChange } = createFixture();
 
   drag(BUTTON_CENTER, { x: 142, y: 101 });

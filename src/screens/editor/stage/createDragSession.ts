@@ -1,12 +1,12 @@
 import type { TouchPhase, TouchPoint } from '../../../input/types';
 import type { ElementType } from '../../../model/bindings';
-import { convertFrameToRect } from '../../../model/editing/frames';
 import { findGuides, type Guide } from '../../../model/editing/snapping';
 import { getNeighborRects, moveElement, resizeElement } from '../../../model/editing/transforms';
+import { convertFrameToRect } from '../../../model/geometry';
 import type { LayoutElement } from '../../../model/layout';
-import { getCenter, type Point } from '../../../model/shapes';
+import { getCenter, getDistance, type Point } from '../../../model/shapes';
 
-import { findTouchTarget, getDistance, type StageGeometry, type TouchTarget } from './stageGeometry';
+import { findTouchTarget, type StageGeometry, type TouchTarget } from './stageGeometry';
 
 /** A touch that stays within this distance is a tap. */
 const TOUCH_SLOP_DP = 6;
@@ -47,7 +47,7 @@ type Drag = {
   preview: ActiveControl | null;
 };
 
-function getRestingControl(element: LayoutElement | undefined): ActiveControl | null {
+function getIdleControl(element: LayoutElement | undefined): ActiveControl | null {
   return element ? { element, guides: [], isOffCanvas: false } : null;
 }
 
@@ -103,7 +103,7 @@ export function createDragSession(): DragSession {
   function finishDrag({ target, element, preview }: Drag, context: DragContext): void {
     if (preview?.isOffCanvas) return context.showActiveControl(null);
     const finalElement = preview?.element ?? element;
-    context.showActiveControl(getRestingControl(finalElement));
+    context.showActiveControl(getIdleControl(finalElement));
     if (target.kind === 'palette') context.onAdd(finalElement);
     else if (preview) context.onFrameChange(finalElement);
     else if (target.kind === 'handle') context.onSelect(target.elementBelow?.id ?? element.id);
@@ -112,7 +112,7 @@ export function createDragSession(): DragSession {
   return {
     setContext(context) {
       currentContext = context;
-      context.showActiveControl(currentDrag?.preview ?? getRestingControl(context.selectedElement));
+      context.showActiveControl(currentDrag?.preview ?? getIdleControl(context.selectedElement));
     },
 
     handleTouches(phase, touches) {
@@ -128,7 +128,7 @@ export function createDragSession(): DragSession {
       if (phase === 'move') return updateDrag(drag, touch, context);
       currentDrag = null;
       if (phase === 'up') finishDrag(drag, context);
-      else context.showActiveControl(getRestingControl(context.selectedElement));
+      else context.showActiveControl(getIdleControl(context.selectedElement));
     },
   };
 }

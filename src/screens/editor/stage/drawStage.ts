@@ -3,9 +3,10 @@ import { ClipOp, PointMode, type SkCanvas } from '@shopify/react-native-skia';
 import { drawPolyline, drawShape, drawWithPaint, expandShape } from '../../../controls/artwork/primitives';
 import type { ControlFonts } from '../../../controls/ControlFonts';
 import { drawBackdrop, drawIdleControl } from '../../../controls/drawControl';
-import { CANVAS_RECT, getReferenceShape } from '../../../model/editing/frames';
+import { getReferenceShape } from '../../../model/editing/frames';
 import { GRID_STEP_DP, type Guide } from '../../../model/editing/snapping';
 import { CORNERS, getCornerPoint } from '../../../model/editing/transforms';
+import { REFERENCE_CANVAS } from '../../../model/geometry';
 import type { LayoutElement } from '../../../model/layout';
 import { createCircle, type Point } from '../../../model/shapes';
 import { colors, controlColors, radii } from '../../../ui/theme';
@@ -22,8 +23,8 @@ import {
 const DOT_SPACING_DP = 2 * GRID_STEP_DP;
 
 const GRID_DOTS: Point[] = [];
-for (let x = DOT_SPACING_DP; x < CANVAS_RECT.width; x += DOT_SPACING_DP) {
-  for (let y = DOT_SPACING_DP; y < CANVAS_RECT.height; y += DOT_SPACING_DP) GRID_DOTS.push({ x, y });
+for (let x = DOT_SPACING_DP; x < REFERENCE_CANVAS.width; x += DOT_SPACING_DP) {
+  for (let y = DOT_SPACING_DP; y < REFERENCE_CANVAS.height; y += DOT_SPACING_DP) GRID_DOTS.push({ x, y });
 }
 
 export type DrawContext = {
@@ -56,7 +57,7 @@ function drawGrid(canvas: SkCanvas, geometry: StageGeometry): void {
   canvas.save();
   canvas.clipRRect({ rect: geometry.canvas, rx: radii.field, ry: radii.field }, ClipOp.Intersect, true);
   drawInReferenceSpace(canvas, geometry, () => {
-    drawBackdrop(canvas, CANVAS_RECT);
+    drawBackdrop(canvas, REFERENCE_CANVAS);
     drawWithPaint({ color: controlColors.padDot, strokeWidth: 1.75 / geometry.scale }, (paint) =>
       canvas.drawPoints(PointMode.Points, GRID_DOTS, paint),
     );

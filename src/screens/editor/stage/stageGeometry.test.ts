@@ -1,6 +1,6 @@
-import { createElementAt } from '../../../../test/fixtures/createElementAt';
-import { convertFrameToRect } from '../../../model/editing/frames';
+import { createElementAt } from '../../../../test/fixtures/elements';
 import { CORNERS, getCornerPoint } from '../../../model/editing/transforms';
+import { convertFrameToRect } from '../../../model/geometry';
 import type { LayoutElement } from '../../../model/layout';
 import { getCenter, type Point } from '../../../model/shapes';
 

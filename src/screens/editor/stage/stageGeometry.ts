@@ -1,10 +1,10 @@
 import { ELEMENT_TYPES, type ElementType } from '../../../model/bindings';
-import { CANVAS_RECT, convertFrameToRect } from '../../../model/editing/frames';
 import { CORNERS, getCornerPoint, type Corner } from '../../../model/editing/transforms';
-import { fitCanvas, getElementShape } from '../../../model/geometry';
+import { convertFrameToRect, fitCanvas, getElementShape, REFERENCE_CANVAS } from '../../../model/geometry';
 import type { LayoutElement } from '../../../model/layout';
 import {
   getCenter,
+  getDistance,
   getDistanceToShape,
   shiftInside,
   type Point,
@@ -48,7 +48,7 @@ export function getStageGeometry({ width, height }: Size): StageGeometry {
     bounds: { x: 0, y: 0, width, height },
     canvas,
     palette: { x: canvas.x, y: paletteY, width: canvas.width, height: sizes.touchTarget },
-    scale: canvas.width / CANVAS_RECT.width,
+    scale: canvas.width / REFERENCE_CANVAS.width,
   };
 }
 
@@ -71,10 +71,6 @@ export function getSelectionRect(
       height: palette.y - HANDLE_RADIUS_DP - SELECTION_PADDING_DP,
     },
   );
-}
-
-export function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
 /** The smallest control under `point`, so that one inside another stays reachable, or else the nearest. */
@@ -100,8 +96,8 @@ function findPaletteType(point: Point, palette: Rect): ElementType | undefined {
 }
 
 function findCorner(point: Point, selectionRect: Rect, maxDistance: number): Corner | undefined {
-  const reach = Math.min(HANDLE_HIT_RADIUS_DP, maxDistance);
-  return CORNERS.find((corner) => getDistance(point, getCornerPoint(selectionRect, corner)) < reach);
+  const hitRadius = Math.min(HANDLE_HIT_RADIUS_DP, maxDistance);
+  return CORNERS.find((corner) => getDistance(point, getCornerPoint(selectionRect, corner)) < hitRadius);
 }
 
 /** A handle wins over a control or the palette where `point` is nearer to it than to their centre. */

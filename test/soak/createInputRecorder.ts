@@ -16,8 +16,8 @@ type RelativeAxis = (typeof RELATIVE_AXES)[number];
 
 export type PressCounts = Record<string, number>;
 
-/** What the controls produced since the ledger's creation, beside what the TV decoded in that time. */
-export type InputLedger = {
+/** What the controls produced since the recorder's creation, beside what the TV decoded in that time. */
+export type InputRecorder = {
   /** Records each call, then passes it to the real scheduler. */
   scheduler: SessionScheduler;
   getExpectedPressCounts(): PressCounts;
@@ -57,7 +57,7 @@ function createPressCounter(): {
 }
 
 /** Create it while nothing is held or unsent. The expectation is an ideal link that carries every change at once. */
-export function createInputLedger(scheduler: SessionScheduler, bluetooth: FakeBluetooth): InputLedger {
+export function createInputRecorder(scheduler: SessionScheduler, bluetooth: FakeBluetooth): InputRecorder {
   const firstReportIndex = bluetooth.reports.length;
   const idealLink = createPressCounter();
   const expectedTotals: Record<RelativeAxis, number> = { ...bluetooth.getTvState() };
