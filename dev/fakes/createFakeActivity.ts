@@ -39,7 +39,6 @@ export function createFakeActivity(bluetooth: FakeBluetooth): FakeActivity {
         .reverse()
         .some((listener) => listener()),
     getListenerCount: () =>
-      [foregroundListeners, focusLossListeners, backListeners].flatMap((set): unknown[] => set.getAll())
-        .length,
+      foregroundListeners.getCount() + focusLossListeners.getCount() + backListeners.getCount(),
   };
 }

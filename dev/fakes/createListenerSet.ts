@@ -4,6 +4,7 @@ export type ListenerSet<Listener> = {
   add(listener: Listener): Subscription;
   /** A copy, oldest first, so that a listener can unsubscribe while the list is being called. */
   getAll(): Listener[];
+  getCount(): number;
 };
 
 export function createListenerSet<Listener>(): ListenerSet<Listener> {
@@ -16,5 +17,6 @@ export function createListenerSet<Listener>(): ListenerSet<Listener> {
       return { remove: () => registrations.delete(registration) };
     },
     getAll: () => [...registrations].map(({ listener }) => listener),
+    getCount: () => registrations.size,
   };
 }

@@ -1,9 +1,8 @@
 import type { Subscription } from '../../modules/hid-device/src';
+import type { LandscapeSide } from '../../src/input/startTiltTracking';
 import type { ReceivedReport } from '../fakes/bluetooth/createReportRecorder';
 import type { FakeServices, FakeServicesOptions } from '../fakes/createFakeServices';
 import type { TvState } from '../tv/tvState';
-
-export type LandscapeSide = 90 | -90;
 
 /** The simulated state in which the app starts. Plain data. */
 export type SimulatorOptions = Omit<FakeServicesOptions, 'backingStore'>;

@@ -2,6 +2,7 @@ import type { NavigationContainerRefWithCurrent } from '@react-navigation/native
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { toast } from 'burnt';
 
+import type { LandscapeSide } from '../../src/input/startTiltTracking';
 import type { StackRoutes } from '../../src/navigation/routes';
 import type { Services } from '../../src/services/Services';
 import type { MotionState } from '../fakes/createFakeMotionSensors';
@@ -10,7 +11,7 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { browserFiles } from './browserFiles';
 import { createLocalStorageStore, persistBonds } from './browserStorage';
 import { createRealTimeClock } from './createRealTimeClock';
-import type { LandscapeSide, Simulator, SimulatorOptions } from './Simulator';
+import type { Simulator, SimulatorOptions } from './Simulator';
 
 /** Android's `Toast.LENGTH_SHORT`. */
 const TOAST_DURATION_SECONDS = 2;

@@ -1,4 +1,5 @@
 import type { Clock, HidDeviceBinding, HidDeviceEvents } from '../../../modules/hid-device/src';
+import { createListenerSet } from '../createListenerSet';
 
 type EventName = keyof HidDeviceEvents;
 type Emit = <Name extends EventName>(eventName: Name, event: HidDeviceEvents[Name]) => void;
@@ -11,24 +12,20 @@ export type EventEmitter = Pick<HidDeviceBinding, 'addListener'> & {
 };
 
 export function createEventEmitter(clock: Clock): EventEmitter {
-  const registrations = new Set<{ eventName: EventName; listener: (event: never) => void }>();
+  const registrations = createListenerSet<{ eventName: EventName; listener: (event: never) => void }>();
 
   const emitNow: Emit = (eventName, event) => {
-    for (const registration of [...registrations]) {
+    for (const registration of registrations.getAll()) {
       if (registration.eventName === eventName) registration.listener(event as never);
     }
   };
 
   return {
-    addListener(eventName, listener) {
-      const registration = { eventName, listener };
-      registrations.add(registration);
-      return { remove: () => registrations.delete(registration) };
-    },
+    addListener: (eventName, listener) => registrations.add({ eventName, listener }),
     emit(eventName, event) {
       clock.startTimer(0, () => emitNow(eventName, event));
     },
     emitNow,
-    getListenerCount: () => registrations.size,
+    getListenerCount: () => registrations.getCount(),
   };
 }

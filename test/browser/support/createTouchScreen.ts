@@ -1,7 +1,6 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
-export type Point = { x: number; y: number };
-export type Bounds = Point & { width: number; height: number };
+import type { Point, Rect } from '../../../src/model/shapes';
 
 /** A locator stands for its centre. Points are in the top page's CSS pixels, also inside an iframe. */
 export type TouchTarget = Locator | Point;
@@ -30,7 +29,7 @@ type TouchPoint = Point & { id: number };
 
 const DEFAULT_STEP_COUNT = 5;
 
-export async function getBounds(locator: Locator): Promise<Bounds> {
+export async function getBounds(locator: Locator): Promise<Rect> {
   await locator.waitFor();
   const bounds = await locator.boundingBox();
   if (!bounds) throw new Error(`${locator} has no bounding box`);

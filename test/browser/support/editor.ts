@@ -1,7 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { Point } from '../../../src/model/shapes';
+
 import { waitForFrames, type Phone } from './createPhone';
-import { getPoint, type Point } from './createTouchScreen';
+import { getPoint } from './createTouchScreen';
 
 /** From any tab: opens the custom layout `layoutName`, or a new layout. Ends in landscape. */
 export async function openEditor(page: Page, phone: Phone, layoutName?: string): Promise<void> {

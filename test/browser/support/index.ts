@@ -9,7 +9,7 @@ import { saveScreenshot } from './saveScreenshot';
 
 export { expect };
 export type { Phone };
-export { getBounds, getPoint, type Finger, type Point, type TouchScreen } from './createTouchScreen';
+export { getBounds, getPoint, type TouchScreen } from './createTouchScreen';
 
 export type ScreenshotOptions = { textScale: number };
 
