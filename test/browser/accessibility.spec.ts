@@ -4,9 +4,11 @@ import { createCustomLayout } from '../fixtures/layouts';
 
 import { test } from './support';
 import { expectAccessibleElements } from './support/accessibility';
-import { getButton, getDeviceRow, openWithKnownTv } from './support/connection';
+import { getDeviceRow, openWithKnownTv } from './support/connection';
 import { openEditor, tapPaletteItems } from './support/editor';
 import { chooseLayoutOption, openLayoutOptions } from './support/layoutsTab';
+import { getButton, getTab } from './support/locators';
+import { dropLink } from './support/simulator';
 
 // The smallest supported screen, where targets are most likely to shrink.
 test.use({ viewport: { width: 320, height: 568 } });
@@ -67,7 +69,7 @@ test.describe('every interactive element has a name, a role and a 48 dp target',
     }
 
     await getButton(page, 'Resume').click();
-    await page.evaluate(() => window.simulator.dropLink());
+    await dropLink(page);
     await phone.skipTimeMs(31_000);
     await getButton(page, 'Reconnect').waitFor();
     await expectAccessibleElements(page, 'the Controller after a lost link');
@@ -75,7 +77,7 @@ test.describe('every interactive element has a name, a role and a 48 dp target',
 
   test('on the Layouts tab and its sheets', async ({ page, phone }) => {
     await phone.open({ layouts: [createCustomLayout('Fighter')] });
-    await page.getByRole('tab', { name: 'Layouts' }).click();
+    await getTab(page, 'Layouts').click();
     await expectAccessibleElements(page, 'the Layouts tab');
 
     await openLayoutOptions(page, 'Fighter');
@@ -106,7 +108,7 @@ test.describe('every interactive element has a name, a role and a 48 dp target',
 
   test('in Settings', async ({ page, phone }) => {
     await phone.open({ devices: [SAVED_TV, SAVED_COMPUTER] });
-    await page.getByRole('tab', { name: 'Settings' }).click();
+    await getTab(page, 'Settings').click();
     await expectAccessibleElements(page, 'Settings');
 
     await getButton(page, 'Forget all devices').click();

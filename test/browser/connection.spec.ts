@@ -3,8 +3,10 @@ import type { Page } from '@playwright/test';
 import { generateHosts, LIVING_ROOM_TV, SAMSUNG_TV } from '../../dev/fakes/bluetooth/hosts';
 
 import { expect, getBounds, test } from './support';
-import { getBluetoothStatus, getButton, getDeviceRow, openWithKnownTv } from './support/connection';
+import { getDeviceRow, openWithKnownTv } from './support/connection';
 import { getLayoutCard } from './support/layoutsTab';
+import { getButton } from './support/locators';
+import { dropLink, getBluetoothStatus, getToasts, restoreLink } from './support/simulator';
 
 const RECONNECTING_TEXT = 'Disconnected — Reconnecting…';
 
@@ -39,7 +41,7 @@ test('acceptance check 3: a scanned TV connects within 15 s and is saved with la
   await getDeviceRow(page, 'Living Room TV').click();
   await phone.skipTimeMs(15_000);
 
-  expect(await page.evaluate(() => window.simulator.shownToasts)).toEqual(['Connected to Living Room TV']);
+  expect(await getToasts(page)).toEqual(['Connected to Living Room TV']);
   expect(await getStoredDevices(page)).toEqual([expect.stringMatching(/"lastConnectedAt":"\d{4}-/)]);
   await phone.waitForRoute('LayoutPicker');
 });
@@ -54,7 +56,7 @@ test('acceptance check 7: after a 10 s dropout the banner shows reconnecting and
   await phone.pickLayout('Classic');
   const banner = page.getByTestId('connection-banner');
 
-  await page.evaluate(() => window.simulator.dropLink());
+  await dropLink(page);
   await expect(banner).toHaveText(RECONNECTING_TEXT);
   await phone.skipTimeMs(10_000);
   await page.evaluate(() => window.simulator.restoreLink());
@@ -220,9 +222,9 @@ test('the Controller offers Reconnect when reconnection has failed', async ({ pa
   await getButton(page, 'Connect').click();
   await getButton(page, 'Start').click();
   await phone.rotate('landscape');
-  await page.evaluate(() => window.simulator.dropLink());
+  await dropLink(page);
   await phone.skipTimeMs(31_000);
-  await page.evaluate(() => window.simulator.restoreLink());
+  await restoreLink(page);
 
   await getButton(page, 'Reconnect').click();
 

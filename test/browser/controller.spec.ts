@@ -2,9 +2,10 @@ import { NOTHING_HELD } from '../../dev/tv/tvState';
 import { PRESETS } from '../../src/model/presets';
 
 import { expect, getBounds, test } from './support';
-import { getBluetoothStatus, getButton } from './support/connection';
 import { chooseMenuItem, playLayout } from './support/controller';
 import { waitForFrames } from './support/createPhone';
+import { getButton } from './support/locators';
+import { dropLink, getBluetoothStatus, getPlayedTicks, moveAppToBackground } from './support/simulator';
 
 function isScreenKeptOn(page) {
   return page.evaluate(() => window.simulator.keepAwake.isActive());
@@ -14,8 +15,7 @@ test.describe('with three controls held', () => {
   const INTERRUPTIONS = {
     'the system cancels the touches': ({ touchScreen }) => touchScreen.cancelAll(),
     'the window loses focus': ({ page }) => page.evaluate(() => window.simulator.activity.loseFocus()),
-    'the app goes to the background': ({ page }) =>
-      page.evaluate(() => window.simulator.activity.setForeground(false)),
+    'the app goes to the background': ({ page }) => moveAppToBackground(page),
     'Back opens the menu': ({ phone }) => phone.pressBack(),
   };
 
@@ -59,14 +59,14 @@ test('acceptance check 11: the screen stays on through 60 idle seconds, until th
 
 test('disables the controls while it reconnects', async ({ page, phone, touchScreen }) => {
   await playLayout(phone, 'Classic');
-  await page.evaluate(() => window.simulator.dropLink());
+  await dropLink(page);
   await page.getByTestId('connection-banner').waitFor();
 
   await touchScreen.tap(phone.getControl('A'));
   await waitForFrames(page);
 
   await expect(phone.getControl('A')).toHaveAttribute('aria-disabled', 'true');
-  expect(await page.evaluate(() => window.simulator.haptics.playedTicks)).toEqual([]);
+  expect(await getPlayedTicks(page)).toEqual([]);
 });
 
 test('lets the screen turn off when "Keep screen on" is off', async ({ page, phone }) => {

@@ -1,12 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { countDuring, installCounters } from '../../bench/browser/counters';
 import { createElementAt } from '../fixtures/elements';
 import { createCustomLayout, createFullLayouts } from '../fixtures/layouts';
 
 import { expect, getBounds, getPoint, test } from './support';
 import { waitForFrames } from './support/createPhone';
-import { getButton, getCanvasPoint, getElement, openEditor } from './support/editor';
+import { getCanvasPoint, getElement, openEditor } from './support/editor';
+import { getButton } from './support/locators';
+import { getToasts } from './support/simulator';
+import { countWorkDuring, installWorkCounters } from './support/workCounters';
 
 const SMALLEST_BUTTON = { x: 100, y: 60, width: 40, height: 18 };
 const STICK = { x: 500, y: 163, width: 120, height: 120 };
@@ -19,12 +21,12 @@ const layout = createCustomLayout('Fighter', {
 async function getReferenceRect(page: Page, element: Locator) {
   const canvas = await getBounds(page.getByTestId('editor-canvas'));
   const { x, y, width, height } = await getBounds(element);
-  const convert = (length: number) => Math.round((length * 800) / canvas.width);
+  const convertToReferenceDp = (length: number) => Math.round((length * 800) / canvas.width);
   return {
-    x: convert(x - canvas.x),
-    y: convert(y - canvas.y),
-    width: convert(width),
-    height: convert(height),
+    x: convertToReferenceDp(x - canvas.x),
+    y: convertToReferenceDp(y - canvas.y),
+    width: convertToReferenceDp(width),
+    height: convertToReferenceDp(height),
   };
 }
 
@@ -131,7 +133,7 @@ test.describe('on a 640 × 360 phone', () => {
 
 test.describe('with 24 controls', () => {
   test.beforeEach(async ({ page, phone }) => {
-    await installCounters(page);
+    await installWorkCounters(page);
     await phone.open({ layouts: createFullLayouts(1) });
     await openEditor(page, phone, 'Layout 1');
   });
@@ -139,7 +141,7 @@ test.describe('with 24 controls', () => {
   /** The work that `action` causes. The editor's two canvases are the page's last. */
   async function measureWork(page: Page, action: () => Promise<unknown>) {
     await waitForFrames(page);
-    const { reactCommitCount, reduxActionCount, drawCounts } = await countDuring(page, async () => {
+    const { reactCommitCount, reduxActionCount, drawCounts } = await countWorkDuring(page, async () => {
       await action();
       await waitForFrames(page);
     });
@@ -198,7 +200,7 @@ test.describe('with 24 controls', () => {
     await getButton(page, 'Add Button').tap();
 
     await expect
-      .poll(() => page.evaluate(() => window.simulator.shownToasts))
+      .poll(() => getToasts(page))
       .toEqual(['A layout holds 24 controls. Delete one to add another.']);
   });
 });

@@ -1,14 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test, type Phone } from './support';
-import { chooseOption, getButton, openEditor, tapPaletteItems } from './support/editor';
+import { chooseOption, openEditor, tapPaletteItems } from './support/editor';
+import { getButton, getTab } from './support/locators';
 
 async function saveAndPlay(page: Page, phone: Phone): Promise<void> {
   await page.getByLabel('Layout name').fill('Mixed');
   await getButton(page, 'Save').tap();
   await phone.waitForRoute('Layouts');
   await phone.rotate('portrait');
-  await page.getByRole('tab', { name: 'Play' }).click();
+  await getTab(page, 'Play').click();
   await phone.connectToTv();
   await phone.pickLayout('Mixed');
 }

@@ -3,21 +3,23 @@ import type { Page } from '@playwright/test';
 import { createCustomLayout } from '../fixtures/layouts';
 
 import { expect, test } from './support';
-import {
-  chooseOption,
-  getButton,
-  getCanvasPoint,
-  getElement,
-  openEditor,
-  tapPaletteItems,
-} from './support/editor';
+import { chooseOption, getCanvasPoint, getElement, openEditor, tapPaletteItems } from './support/editor';
 import { getLayoutCard } from './support/layoutsTab';
+import { getButton } from './support/locators';
+import { getToasts } from './support/simulator';
 
 /** What a landscape keyboard leaves of a phone's screen. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 640, height: 130 };
 
-function getToasts(page: Page): Promise<string[]> {
-  return page.evaluate(() => window.simulator.shownToasts);
+async function countRedPixels(page: Page, binding: string): Promise<number> {
+  const screenshot = await getElement(page, binding).screenshot();
+  return page.evaluate(async (bytes) => {
+    const bitmap = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+    const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext('2d')!;
+    context.drawImage(bitmap, 0, 0);
+    const { data } = context.getImageData(0, 0, bitmap.width, bitmap.height);
+    return data.filter((red, index) => index % 4 === 0 && red > 200 && data[index + 1]! < 140).length;
+  }, Array.from(screenshot));
 }
 
 test('acceptance check 8: a new layout is listed, can be picked and survives a restart', async ({
@@ -178,17 +180,6 @@ test.describe('an existing layout', () => {
     await expect(getElement(page, 'A')).toHaveAccessibleName('Button ジャンプ, sends A');
   });
 });
-
-async function countRedPixels(page: Page, binding: string): Promise<number> {
-  const screenshot = await getElement(page, binding).screenshot();
-  return page.evaluate(async (bytes) => {
-    const bitmap = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
-    const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext('2d')!;
-    context.drawImage(bitmap, 0, 0);
-    const { data } = context.getImageData(0, 0, bitmap.width, bitmap.height);
-    return data.filter((red, index) => index % 4 === 0 && red > 200 && data[index + 1]! < 140).length;
-  }, Array.from(screenshot));
-}
 
 test.describe('after a restart', () => {
   test.beforeEach(async ({ page, phone }) => {

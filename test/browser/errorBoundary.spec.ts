@@ -1,8 +1,9 @@
 import { NOTHING_HELD } from '../../dev/tv/tvState';
 
 import { expect, test } from './support';
-import { getButton } from './support/connection';
 import { playLayout } from './support/controller';
+import { getButton } from './support/locators';
+import { getToasts } from './support/simulator';
 
 test.describe('after a render error while A is held', () => {
   test.beforeEach(async ({ page, phone, touchScreen }) => {
@@ -34,6 +35,6 @@ test.describe('after a render error while A is held', () => {
     await getButton(page, 'Restart').click();
 
     await expect(getButton(page, 'Start')).toBeVisible();
-    expect(await page.evaluate(() => window.simulator.shownToasts)).toEqual(['Connected to Living Room TV']);
+    expect(await getToasts(page)).toEqual(['Connected to Living Room TV']);
   });
 });

@@ -6,6 +6,7 @@ import { createCustomLayout, createFullLayouts, createLayoutFileText } from '../
 
 import { expect, test, type Phone } from './support';
 import { chooseLayoutOption, getLayoutCard, importFile } from './support/layoutsTab';
+import { getTab } from './support/locators';
 
 const EMPTY_STATE_TEXT = 'No custom layouts yet — create one.';
 
@@ -18,7 +19,7 @@ async function openLayoutsTab(
   records?: Parameters<Phone['open']>[0],
 ): Promise<void> {
   await phone.open(records);
-  await page.getByRole('tab', { name: 'Layouts' }).click();
+  await getTab(page, 'Layouts').click();
 }
 
 async function renameLayout(page: Page, layoutName: string, newName: string): Promise<void> {
@@ -75,7 +76,7 @@ test('keeps a new name across a restart', async ({ page, phone }) => {
   await renameLayout(page, 'Fighter', '格闘 <b>&');
   await expect(page.getByRole('dialog')).toBeHidden();
   await phone.restart();
-  await page.getByRole('tab', { name: 'Layouts' }).click();
+  await getTab(page, 'Layouts').click();
 
   await expect(page.getByText('格闘 <b>&')).toBeVisible();
 });

@@ -1,6 +1,12 @@
 import { expect, getBounds, getPoint, test } from './support';
-import { getButton } from './support/connection';
-import { chooseMenuItem, playLayout, setTiltAngle } from './support/controller';
+import { chooseMenuItem, playLayout } from './support/controller';
+import { getButton, getTab } from './support/locators';
+import {
+  getPlayedTicks,
+  getSensorListenerCount,
+  moveAppToBackground,
+  setTiltAngle,
+} from './support/simulator';
 
 test.describe('Classic', () => {
   test('acceptance check 4: a press of A reaches the TV and gives a haptic tick', async ({
@@ -15,7 +21,7 @@ test.describe('Classic', () => {
     await finger.lift();
     await phone.expectTvState({ buttons: [] });
 
-    expect(await page.evaluate(() => window.simulator.haptics.playedTicks)).toEqual(['medium']);
+    expect(await getPlayedTicks(page)).toEqual(['medium']);
   });
 
   test('plays no haptic when haptics are off', async ({ page, phone, touchScreen }) => {
@@ -24,7 +30,7 @@ test.describe('Classic', () => {
     await touchScreen.press(phone.getControl('A'));
     await phone.expectTvState({ buttons: ['A'] });
 
-    expect(await page.evaluate(() => window.simulator.haptics.playedTicks)).toEqual([]);
+    expect(await getPlayedTicks(page)).toEqual([]);
   });
 
   test('sends both sticks, the D-pad, a trigger and buttons at once', async ({ phone, touchScreen }) => {
@@ -60,11 +66,11 @@ test.describe('Classic', () => {
     await chooseMenuItem(page, phone, 'Exit');
     await phone.rotate('portrait');
 
-    await page.getByRole('tab', { name: 'Settings' }).click();
+    await getTab(page, 'Settings').click();
     const slider = page.getByRole('slider', { name: 'Button size' });
     await slider.click({ position: { x: (await getBounds(slider)).width * 0.735, y: 24 } });
     await expect(slider).toHaveAccessibleName('Button size, 130 %');
-    await page.getByRole('tab', { name: 'Play' }).click();
+    await getTab(page, 'Play').click();
     await getButton(page, 'Start').click();
     await phone.rotate('landscape');
 
@@ -117,7 +123,7 @@ test.describe('Racing', () => {
   });
 
   test('stops the sensor under the menu and in the background', async ({ page, phone }) => {
-    const getListenerCount = () => page.evaluate(() => window.simulator.motionSensors.getListenerCount());
+    const getListenerCount = () => getSensorListenerCount(page);
     await playLayout(phone, 'Racing');
     await expect.poll(getListenerCount).toBe(1);
 
@@ -125,7 +131,7 @@ test.describe('Racing', () => {
     await expect.poll(getListenerCount).toBe(0);
     await getButton(page, 'Resume').click();
     await expect.poll(getListenerCount).toBe(1);
-    await page.evaluate(() => window.simulator.activity.setForeground(false));
+    await moveAppToBackground(page);
 
     await expect.poll(getListenerCount).toBe(0);
   });

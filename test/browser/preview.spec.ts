@@ -4,7 +4,9 @@ import { SAMSUNG_TV } from '../../dev/fakes/bluetooth/hosts';
 import { HID_DESCRIPTOR, REPORT_IDS } from '../../modules/hid-device/src';
 
 import { expect, getBounds, getPoint, test } from './support';
-import { getApp, getAppControl, openPreviewPage, playLayout } from './support/previewPage';
+import { getButton } from './support/locators';
+import { getApp, getAppControl, openPreviewPage, playLayoutInFrame } from './support/previewPage';
+import { dropLink, restoreLink, setTiltAngle } from './support/simulator';
 
 const FULL_DEFLECTION_PX = 100;
 
@@ -32,7 +34,7 @@ test('three taps reach Classic, and the TV shows the left stick, LB and A held t
   page,
   touchScreen,
 }) => {
-  await playLayout(page, 'Classic');
+  await playLayoutInFrame(page, 'Classic');
 
   const stickFinger = await touchScreen.press(getAppControl(page, 'LS'));
   await stickFinger.moveBy({ x: FULL_DEFLECTION_PX, y: 0 });
@@ -43,7 +45,7 @@ test('three taps reach Classic, and the TV shows the left stick, LB and A held t
 });
 
 test('a mouse holds several controls while Shift is down', async ({ page }) => {
-  await playLayout(page, 'Classic');
+  await playLayoutInFrame(page, 'Classic');
   const stickCenter = await getPoint(getAppControl(page, 'LS'));
 
   await shiftClickControl(page, 'LB');
@@ -57,7 +59,7 @@ test('a mouse holds several controls while Shift is down', async ({ page }) => {
 });
 
 test('releasing Shift releases a pinned control', async ({ page }) => {
-  await playLayout(page, 'Classic');
+  await playLayoutInFrame(page, 'Classic');
   await shiftClickControl(page, 'A');
   await expect(page.getByTestId('tv-button-A')).toHaveAttribute('data-pressed', 'true');
 
@@ -67,7 +69,7 @@ test('releasing Shift releases a pinned control', async ({ page }) => {
 });
 
 test("the TV's pointer follows the touchpad", async ({ page, touchScreen }) => {
-  await playLayout(page, 'Touchpad');
+  await playLayoutInFrame(page, 'Touchpad');
   const finger = await touchScreen.press(getAppControl(page, 'POINTER'));
   await finger.moveBy({ x: 30, y: 0 });
   const initialBounds = await getBounds(page.getByTestId('tv-pointer'));
@@ -80,7 +82,7 @@ test("the TV's pointer follows the touchpad", async ({ page, touchScreen }) => {
 });
 
 test('the TV shows a right click', async ({ page, touchScreen }) => {
-  await playLayout(page, 'Mouse');
+  await playLayoutInFrame(page, 'Mouse');
 
   await touchScreen.tap(getAppControl(page, 'RCLICK'));
 
@@ -88,7 +90,7 @@ test('the TV shows a right click', async ({ page, touchScreen }) => {
 });
 
 test("the TV's list follows the scroll strip", async ({ page, touchScreen }) => {
-  await playLayout(page, 'Touchpad');
+  await playLayoutInFrame(page, 'Touchpad');
   const initialBounds = await getBounds(page.getByTestId('tv-list'));
 
   const finger = await touchScreen.press(getAppControl(page, 'SCROLL'));
@@ -100,7 +102,7 @@ test("the TV's list follows the scroll strip", async ({ page, touchScreen }) => 
 });
 
 test('the TV shows a held remote key', async ({ page, touchScreen }) => {
-  await playLayout(page, 'Touchpad');
+  await playLayoutInFrame(page, 'Touchpad');
   await getApp(page).getByRole('button', { name: 'TV remote' }).click();
   const upKey = getApp(page).getByRole('button', { name: 'Up', exact: true });
   await upKey.click({ trial: true });
@@ -111,7 +113,7 @@ test('the TV shows a held remote key', async ({ page, touchScreen }) => {
 });
 
 test("the panel's switch for the TV's Bluetooth drops the link", async ({ page }) => {
-  await playLayout(page, 'Classic');
+  await playLayoutInFrame(page, 'Classic');
 
   await page.getByRole('switch', { name: 'Its Bluetooth is on' }).click();
 
@@ -123,7 +125,7 @@ test('the panel pairs from a Samsung TV', async ({ page }) => {
   await getApp(page).getByRole('button', { name: 'Samsung Q60 Series' }).click();
 
   await page.getByRole('combobox', { name: 'Device' }).selectOption(SAMSUNG_TV.address);
-  await page.getByRole('button', { name: 'Pair from it', exact: true }).click();
+  await getButton(page, 'Pair from it').click();
 
   await expect(page.getByTestId('tv-connection')).toHaveText('Controller connected');
 });
@@ -140,13 +142,13 @@ test('a restart from the panel keeps the simulated state', async ({ page }) => {
 
 test.describe('window.simulator', () => {
   test('descriptor is the registered descriptor', async ({ page }) => {
-    await playLayout(page, 'Classic');
+    await playLayoutInFrame(page, 'Classic');
 
     expect(await page.evaluate(() => window.simulator.descriptor)).toEqual([...HID_DESCRIPTOR]);
   });
 
   test('reports lists what the TV received', async ({ page, touchScreen }) => {
-    await playLayout(page, 'Classic');
+    await playLayoutInFrame(page, 'Classic');
 
     await touchScreen.press(getAppControl(page, 'A'));
 
@@ -160,19 +162,19 @@ test.describe('window.simulator', () => {
   });
 
   test('dropLink and restoreLink interrupt and restore the connection', async ({ page }) => {
-    await playLayout(page, 'Classic');
+    await playLayoutInFrame(page, 'Classic');
 
-    await page.evaluate(() => window.simulator.dropLink());
+    await dropLink(page);
     await expectReconnectingBanner(page);
-    await page.evaluate(() => window.simulator.restoreLink());
+    await restoreLink(page);
 
     await expect(page.getByTestId('tv-connection')).toHaveText('Controller connected');
   });
 
   test('setTiltAngle steers', async ({ page }) => {
-    await playLayout(page, 'Racing');
+    await playLayoutInFrame(page, 'Racing');
 
-    await page.evaluate(() => window.simulator.setTiltAngle(-70));
+    await setTiltAngle(page, -70);
 
     await expect(page.getByTestId('tv-left-stick')).toHaveText('-127, 0');
   });

@@ -1,8 +1,9 @@
 import { createSavedDevice, PAIRED_TV } from '../fixtures/devices';
 
 import { expect, test } from './support';
-import { getButton, openWithKnownTv } from './support/connection';
+import { openWithKnownTv } from './support/connection';
 import { playLayout } from './support/controller';
+import { getButton } from './support/locators';
 
 const KEYS_BY_LABEL = {
   Up: 'up',

@@ -5,10 +5,12 @@ import { SAVED_COMPUTER, SAVED_TV } from '../fixtures/devices';
 
 import { expect, getBounds, getPoint, test, type Phone } from './support';
 import { waitForFrames } from './support/createPhone';
+import { getButton, getTab } from './support/locators';
+import { getPlayedTicks, getSensorListenerCount, moveAppToBackground } from './support/simulator';
 
 async function openSettings(page: Page, phone: Phone, options?: Parameters<Phone['open']>[0]): Promise<void> {
   await phone.open(options);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getTab(page, 'Settings').click();
 }
 
 function getSlider(page: Page, label: string): Locator {
@@ -19,10 +21,6 @@ async function setSliderToMaximum(page: Page, label: string): Promise<void> {
   const slider = getSlider(page, label);
   const { width, height } = await getBounds(slider);
   await slider.click({ position: { x: width - 1, y: height / 2 } });
-}
-
-function getSensorListenerCount(page: Page): Promise<number> {
-  return page.evaluate(() => window.simulator.motionSensors.getListenerCount());
 }
 
 test('keeps every setting across a restart', async ({ page, phone }) => {
@@ -40,7 +38,7 @@ test('keeps every setting across a restart', async ({ page, phone }) => {
   for (const label of Object.keys(maximumsByLabel)) await setSliderToMaximum(page, label);
 
   await phone.restart();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getTab(page, 'Settings').click();
 
   await expect(page.getByRole('radio', { name: 'Heavy' })).toBeChecked();
   await expect(page.getByRole('switch', { name: 'Haptics' })).not.toBeChecked();
@@ -56,7 +54,7 @@ test('plays a haptic strength when it is chosen', async ({ page, phone }) => {
   await page.getByRole('radio', { name: 'Light' }).click();
   await page.getByRole('radio', { name: 'Heavy' }).click();
 
-  expect(await page.evaluate(() => window.simulator.haptics.playedTicks)).toEqual(['light', 'heavy']);
+  expect(await getPlayedTicks(page)).toEqual(['light', 'heavy']);
 });
 
 test.describe('previews', () => {
@@ -104,11 +102,11 @@ test.describe('previews', () => {
     await phone.open();
     await phone.connectToTv();
     await phone.pressBack();
-    await page.getByRole('tab', { name: 'Settings' }).click();
+    await getTab(page, 'Settings').click();
 
     await touchScreen.press(phone.getControl('A'));
 
-    await expect.poll(() => page.evaluate(() => window.simulator.haptics.playedTicks)).toEqual(['medium']);
+    await expect.poll(() => getPlayedTicks(page)).toEqual(['medium']);
     expect(await page.evaluate(() => window.simulator.reports)).toEqual([]);
   });
 });
@@ -130,7 +128,7 @@ test.describe('the tilt sensor', () => {
     await openSettings(page, phone);
     await page.getByRole('button', { name: 'Try tilt' }).click();
 
-    await page.getByRole('tab', { name: 'Layouts' }).click();
+    await getTab(page, 'Layouts').click();
 
     await expect.poll(() => getSensorListenerCount(page)).toBe(0);
   });
@@ -139,7 +137,7 @@ test.describe('the tilt sensor', () => {
     await openSettings(page, phone);
     await page.getByRole('button', { name: 'Try tilt' }).click();
 
-    await page.evaluate(() => window.simulator.activity.setForeground(false));
+    await moveAppToBackground(page);
 
     await expect.poll(() => getSensorListenerCount(page)).toBe(0);
   });
@@ -170,7 +168,7 @@ test.describe('forgetting devices', () => {
     await page.getByRole('button', { name: 'Forget all devices' }).click();
     await page.getByRole('button', { name: 'Forget 2 devices' }).click();
     await phone.restart();
-    await page.getByRole('tab', { name: 'Settings' }).click();
+    await getTab(page, 'Settings').click();
 
     await expect(page.getByText('No saved devices')).toBeVisible();
   });
@@ -179,13 +177,13 @@ test.describe('forgetting devices', () => {
     await phone.open();
     await phone.connectToTv();
     await phone.pressBack();
-    await page.getByRole('tab', { name: 'Settings' }).click();
+    await getTab(page, 'Settings').click();
 
     await page.getByRole('button', { name: 'Forget Living Room TV' }).click();
     await page.getByRole('button', { name: 'Forget device' }).click();
-    await page.getByRole('tab', { name: 'Play' }).click();
+    await getTab(page, 'Play').click();
 
-    await expect(page.getByRole('button', { name: 'Connect', exact: true })).toBeVisible();
+    await expect(getButton(page, 'Connect')).toBeVisible();
   });
 
   test("links to the system's pairing list", async ({ page, phone }) => {

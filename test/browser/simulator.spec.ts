@@ -2,6 +2,7 @@ import { LIVING_ROOM_TV } from '../../dev/fakes/bluetooth/hosts';
 
 import { expect, getBounds, getPoint, test } from './support';
 import { waitForFrames } from './support/createPhone';
+import { getTab } from './support/locators';
 
 test('a bond survives a restart of the app', async ({ page, phone }) => {
   await phone.open();
@@ -28,29 +29,29 @@ test('the app starts in the given simulated state with the given records', async
 
 test('system Back returns from a tab to the first one', async ({ page, phone, touchScreen }) => {
   await phone.open();
-  await touchScreen.tap(page.getByRole('tab', { name: 'Layouts' }));
+  await touchScreen.tap(getTab(page, 'Layouts'));
   await phone.waitForRoute('Layouts');
 
   await phone.pressBack();
 
-  await expect(page.getByRole('tab', { name: 'Play' })).toHaveAttribute('aria-selected', 'true');
+  await expect(getTab(page, 'Play')).toHaveAttribute('aria-selected', 'true');
 });
 
 test('system Back closes a sheet without leaving its screen', async ({ page, phone, touchScreen }) => {
   await phone.open();
-  await touchScreen.tap(page.getByRole('tab', { name: 'Layouts' }));
+  await touchScreen.tap(getTab(page, 'Layouts'));
   await touchScreen.tap(page.getByRole('button', { name: 'Options for Classic' }));
   await expect(page.getByRole('dialog')).toBeVisible();
 
   await phone.pressBack();
 
   await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(page.getByRole('tab', { name: 'Layouts' })).toHaveAttribute('aria-selected', 'true');
+  await expect(getTab(page, 'Layouts')).toHaveAttribute('aria-selected', 'true');
 });
 
 test('a bottom inset moves the tabs up', async ({ page, phone }) => {
   await phone.open();
-  const tab = page.getByRole('tab', { name: 'Play' });
+  const tab = getTab(page, 'Play');
   const initialBounds = await getBounds(tab);
 
   await phone.setSafeAreaInsets({ bottom: 48 });
@@ -60,7 +61,7 @@ test('a bottom inset moves the tabs up', async ({ page, phone }) => {
 
 test('every slider follows a touch drag, one after the other', async ({ page, phone, touchScreen }) => {
   await phone.open();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getTab(page, 'Settings').click();
 
   for (const expectedName of ['Tilt sensitivity, 10', 'Button size, 150 %', 'Pointer speed, 10']) {
     const slider = page.getByRole('slider', { name: expectedName.split(',')[0] });

@@ -9,13 +9,9 @@ import {
   LIVING_ROOM_TV,
 } from '../../dev/fakes/bluetooth/hosts';
 import { expect, test } from '../browser/support';
-import {
-  getButton,
-  getDeviceRow,
-  openWithKnownTv,
-  updateHost,
-  updatePhone,
-} from '../browser/support/connection';
+import { getDeviceRow, openWithKnownTv } from '../browser/support/connection';
+import { getButton } from '../browser/support/locators';
+import { dropLink, restoreLink, updateHost, updatePhone } from '../browser/support/simulator';
 import { SAVED_TV } from '../fixtures/devices';
 
 const LONG_NAME = '客厅的电视 — The very large television in the meeting room on the third floor';
@@ -49,9 +45,9 @@ test('home', async ({ page, phone, captureScreenshot }) => {
   await getButton(page, 'Turn on Bluetooth').click();
   await getButton(page, 'Start').waitFor();
 
-  await page.evaluate(() => window.simulator.dropLink());
+  await dropLink(page);
   await captureScreenshot('home-reconnecting');
-  await page.evaluate(() => window.simulator.restoreLink());
+  await restoreLink(page);
   await getButton(page, 'Start').waitFor();
   await page.evaluate(() => window.simulator.bluetooth.unplugVirtualCable());
   await captureScreenshot('home-pairing-lost');
@@ -227,7 +223,7 @@ test('connection banner', async ({ page, phone, captureScreenshot }) => {
   await getButton(page, 'Reconnect').click();
   await expect(page.getByTestId('connection-banner')).toBeHidden();
 
-  await page.evaluate(() => window.simulator.dropLink());
+  await dropLink(page);
   await captureScreenshot('banner-reconnecting');
   await phone.skipTimeMs(31_000);
   await captureScreenshot('banner-link-lost');
@@ -239,7 +235,7 @@ test('connection banner on the TV remote', async ({ page, phone, captureScreensh
   await openWithKnownTv(phone);
   await getButton(page, 'Connect').click();
   await getButton(page, 'Remote').click();
-  await page.evaluate(() => window.simulator.dropLink());
+  await dropLink(page);
   await captureScreenshot('banner-remote-reconnecting');
   await phone.skipTimeMs(31_000);
   await captureScreenshot('banner-remote-link-lost');

@@ -1,5 +1,6 @@
 import { expect, getPoint, test } from '../browser/support';
-import { getButton } from '../browser/support/connection';
+import { getButton } from '../browser/support/locators';
+import { dropLink, setTiltAngle } from '../browser/support/simulator';
 
 const PRESSED_CONTROLS_BY_PRESET = {
   Classic: [
@@ -24,7 +25,7 @@ for (const [presetName, pressedControls] of Object.entries(PRESSED_CONTROLS_BY_P
     await phone.pickLayout(presetName);
     await captureScreenshot(`controller-${presetName.toLowerCase()}-idle`);
 
-    await page.evaluate(() => window.simulator.setTiltAngle(24));
+    await setTiltAngle(page, 24);
     for (const { binding, offset, fraction } of pressedControls) {
       const finger = await touchScreen.press(await getPoint(phone.getControl(binding), fraction));
       if (offset) await finger.moveBy(offset);
@@ -55,6 +56,6 @@ test('the remote screen', async ({ page, phone, touchScreen, captureScreenshot }
   await touchScreen.press(getButton(page, 'Right'));
   await captureScreenshot('remote');
 
-  await page.evaluate(() => window.simulator.dropLink());
+  await dropLink(page);
   await captureScreenshot('remote-reconnecting');
 });

@@ -1,12 +1,12 @@
 import { expect, test } from '../browser/support';
 import {
   chooseOption,
-  getButton,
   getCanvasPoint,
   getElement,
   openEditor,
   tapPaletteItems,
 } from '../browser/support/editor';
+import { getButton } from '../browser/support/locators';
 
 /** What a landscape keyboard leaves of a phone's screen. */
 const HEIGHT_ABOVE_KEYBOARD_DP = 130;

@@ -1,5 +1,6 @@
 import { test } from '../browser/support';
-import { getButton, getDeviceRow } from '../browser/support/connection';
+import { getDeviceRow } from '../browser/support/connection';
+import { getButton } from '../browser/support/locators';
 
 test('error screen', async ({ page, phone, captureScreenshot }) => {
   await phone.open();

@@ -6,6 +6,7 @@ import {
   importFile,
   openLayoutOptions,
 } from '../browser/support/layoutsTab';
+import { getTab } from '../browser/support/locators';
 import { createCustomLayout, createFullLayouts, createLayoutFileText } from '../fixtures/layouts';
 
 const LONG_NAME = 'Saturday night fighting league';
@@ -20,7 +21,7 @@ const layouts = [
 
 test('Layouts tab without custom layouts', async ({ page, phone, captureScreenshot }) => {
   await phone.open();
-  await page.getByRole('tab', { name: 'Layouts' }).click();
+  await getTab(page, 'Layouts').click();
   await captureScreenshot('layouts-presets');
 
   await page.getByRole('button', { name: 'Create a layout' }).scrollIntoViewIfNeeded();
@@ -36,7 +37,7 @@ test('Layouts tab without custom layouts', async ({ page, phone, captureScreensh
 
 test('Layouts tab with custom layouts', async ({ page, phone, captureScreenshot }) => {
   await phone.open({ layouts, settings: { currentLayoutId: fighter.id } });
-  await page.getByRole('tab', { name: 'Layouts' }).click();
+  await getTab(page, 'Layouts').click();
   await getLayoutCard(page, 'レースゲーム用').scrollIntoViewIfNeeded();
   await captureScreenshot('layouts-custom');
 
@@ -54,7 +55,7 @@ test('Layouts tab with custom layouts', async ({ page, phone, captureScreenshot 
 
 test('import', async ({ page, phone, captureScreenshot }) => {
   await phone.open({ storedValues: { 'layout/unreadable': '{' } });
-  await page.getByRole('tab', { name: 'Layouts' }).click();
+  await getTab(page, 'Layouts').click();
   await page.getByRole('button', { name: 'Create a layout' }).scrollIntoViewIfNeeded();
   await captureScreenshot('layouts-unreadable');
 

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { test } from '../browser/support';
+import { getTab } from '../browser/support/locators';
+import { setTiltAngle } from '../browser/support/simulator';
 import { SAVED_COMPUTER, SAVED_TV } from '../fixtures/devices';
 
 async function scrollToSection(page: Page, title: string): Promise<void> {
@@ -11,7 +13,7 @@ async function scrollToSection(page: Page, title: string): Promise<void> {
 
 test('default settings', async ({ page, phone, captureScreenshot }) => {
   await phone.open();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getTab(page, 'Settings').click();
   await captureScreenshot('settings');
 
   await scrollToSection(page, 'Touchpad and mouse');
@@ -31,7 +33,7 @@ test('previews in use', async ({ page, phone, touchScreen, captureScreenshot }) 
   await phone.open({
     settings: { hapticsOn: false, buttonScale: 1.5, stickDeadZone: 0.3, tiltSensitivity: 3 },
   });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getTab(page, 'Settings').click();
   await captureScreenshot('settings-haptics-off');
 
   await scrollToSection(page, 'Controls');
@@ -43,7 +45,7 @@ test('previews in use', async ({ page, phone, touchScreen, captureScreenshot }) 
 
   await scrollToSection(page, 'Tilt steering');
   await page.getByRole('button', { name: 'Try tilt' }).click();
-  await page.evaluate(() => window.simulator.setTiltAngle(35));
+  await setTiltAngle(page, 35);
   await captureScreenshot('settings-tilt');
 });
 
@@ -54,7 +56,7 @@ test('saved devices', async ({ page, phone, captureScreenshot }) => {
     name: '客厅的电视 Samsung Q80 Series (65) upstairs',
   };
   await phone.open({ devices: [SAVED_TV, longNamedTv, SAVED_COMPUTER] });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getTab(page, 'Settings').click();
   await scrollToSection(page, 'Devices');
   await captureScreenshot('settings-devices');
 

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { IDLE_DELAY_MS } from '../../../src/screens/controller/createTouchActivityTracker';
 
-import { getButton } from './connection';
 import type { Phone } from './createPhone';
+import { getButton } from './locators';
 
 /** Starts the app, connects to the TV and opens the layout. */
 export async function playLayout(
@@ -20,8 +20,4 @@ export async function chooseMenuItem(page: Page, phone: Phone, itemName: string)
   await phone.skipTimeMs(IDLE_DELAY_MS);
   await getButton(page, 'Menu').click();
   await getButton(page, itemName).click();
-}
-
-export function setTiltAngle(page: Page, degrees: number): Promise<void> {
-  return page.evaluate((angle) => window.simulator.setTiltAngle(angle), degrees);
 }

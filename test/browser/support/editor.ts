@@ -4,24 +4,21 @@ import type { Point } from '../../../src/model/shapes';
 
 import { waitForFrames, type Phone } from './createPhone';
 import { getPoint } from './createTouchScreen';
+import { chooseLayoutOption } from './layoutsTab';
+import { getButton, getTab } from './locators';
 
 /** From any tab: opens the custom layout `layoutName`, or a new layout. Ends in landscape. */
 export async function openEditor(page: Page, phone: Phone, layoutName?: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Layouts' }).click();
+  await getTab(page, 'Layouts').click();
   if (layoutName === undefined) {
     await page.getByRole('button', { name: 'New layout' }).click();
   } else {
-    await page.getByRole('button', { name: `Options for ${layoutName}` }).click();
-    await page.getByRole('button', { name: 'Edit', exact: true }).click();
+    await chooseLayoutOption(page, layoutName, 'Edit');
   }
   await phone.waitForRoute('Editor');
   await phone.rotate('landscape');
   await page.getByTestId('editor-canvas').waitFor();
   await waitForFrames(page);
-}
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** The accessibility view of the editor's control with this binding, or of an `unbound` one. */

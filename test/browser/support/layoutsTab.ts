@@ -1,12 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getButton } from './locators';
+
 /** The card's accessible name is "<layout name>, <caption>". */
 export function getLayoutCard(page: Page, layoutName: string): Locator {
   return page.getByRole('button', { name: `${layoutName}, ` });
 }
 
 export async function openLayoutOptions(page: Page, layoutName: string): Promise<void> {
-  await page.getByRole('button', { name: `Options for ${layoutName}`, exact: true }).click();
+  await getButton(page, `Options for ${layoutName}`).click();
 }
 
 export async function chooseLayoutOption(page: Page, layoutName: string, optionLabel: string): Promise<void> {
@@ -16,7 +18,7 @@ export async function chooseLayoutOption(page: Page, layoutName: string, optionL
 
 export async function importFile(page: Page, content: string | Buffer): Promise<void> {
   const fileChooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await getButton(page, 'Import').click();
   const fileChooser = await fileChooserPromise;
   await fileChooser.setFiles({
     name: 'layouts.json',

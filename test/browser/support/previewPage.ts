@@ -17,7 +17,7 @@ export async function openPreviewPage(page: Page): Promise<void> {
 }
 
 /** The three clicks from Home to playing. Ends when the phone frame has turned to landscape. */
-export async function playLayout(page: Page, layoutName: string): Promise<void> {
+export async function playLayoutInFrame(page: Page, layoutName: string): Promise<void> {
   const app = getApp(page);
   await app.getByRole('button', { name: 'Connect' }).click();
   await app.getByRole('button', { name: 'Living Room TV' }).click();

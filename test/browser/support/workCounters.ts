@@ -7,7 +7,7 @@ type PageCounters = {
   drawCountsByCanvas: WeakMap<object, number>;
 };
 
-export type Counts = {
+export type WorkCounts = {
   reactCommitCount: number;
   reduxActionCount: number;
   reportCount: number;
@@ -17,7 +17,7 @@ export type Counts = {
 
 declare global {
   interface Window {
-    benchCounters: PageCounters;
+    workCounters: PageCounters;
   }
 }
 
@@ -43,7 +43,7 @@ function installPageCounters(): void {
   }
 
   Object.assign(window, {
-    benchCounters: counters,
+    workCounters: counters,
     __REDUX_DEVTOOLS_EXTENSION_COMPOSE__: () => composeEnhancers,
     __REACT_DEVTOOLS_GLOBAL_HOOK__: {
       supportsFiber: true,
@@ -75,13 +75,13 @@ function installPageCounters(): void {
 }
 
 /** Call before the app opens. The app's source has no instrumentation. */
-export async function installCounters(page: Page): Promise<void> {
+export async function installWorkCounters(page: Page): Promise<void> {
   await page.addInitScript(installPageCounters);
 }
 
-export function readCounts(page: Page): Promise<Counts> {
+export function readWorkCounts(page: Page): Promise<WorkCounts> {
   return page.evaluate(() => {
-    const { reactCommitCount, reduxActionCount, drawCountsByCanvas } = window.benchCounters;
+    const { reactCommitCount, reduxActionCount, drawCountsByCanvas } = window.workCounters;
     const drawCounts = [...document.querySelectorAll('canvas')]
       .filter((canvas) => canvas.checkVisibility())
       .map((canvas) => drawCountsByCanvas.get(canvas) ?? 0);
@@ -90,10 +90,10 @@ export function readCounts(page: Page): Promise<Counts> {
 }
 
 /** How much each count grows while `action` runs. */
-export async function countDuring(page: Page, action: () => Promise<void>): Promise<Counts> {
-  const start = await readCounts(page);
+export async function countWorkDuring(page: Page, action: () => Promise<void>): Promise<WorkCounts> {
+  const start = await readWorkCounts(page);
   await action();
-  const end = await readCounts(page);
+  const end = await readWorkCounts(page);
   return {
     reactCommitCount: end.reactCommitCount - start.reactCommitCount,
     reduxActionCount: end.reduxActionCount - start.reduxActionCount,
