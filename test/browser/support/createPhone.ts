@@ -75,7 +75,11 @@ export function createPhone(page: Page, session: CDPSession, origin: string): Ph
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await waitForFrames(page);
     },
-    pressBack: () => page.evaluate(() => window.simulator.pressBack()),
+    async pressBack() {
+      // React Native for Web ignores Escape until a modal has faded in, and sets its role at that moment.
+      await expect(page.locator('[aria-modal="true"]:not([role="dialog"])')).toHaveCount(0);
+      await page.evaluate(() => window.simulator.pressBack());
+    },
     skipTimeMs: (durationMs) => page.evaluate((timeMs) => window.simulator.skipTimeMs(timeMs), durationMs),
     waitForRoute,
     async connectToTv() {
