@@ -21,7 +21,7 @@ import { MenuPanel, type PanelName } from './MenuPanel';
 const PANELS: Record<PanelName, { title?: string; width: number; height?: '100%' }> = {
   menu: { width: 372 },
   layouts: { title: 'Switch layout', width: 600, height: '100%' },
-  remote: { title: 'TV remote', width: 560 },
+  remote: { title: 'TV remote', width: 600 },
   adjust: { title: 'Adjust', width: 300 },
 };
 

@@ -39,7 +39,7 @@ export function ScanHeader({ endTimeMs }: { endTimeMs: number | null }): ReactEl
         isPulsing={isScanning}
       />
       <Text variant="heading" isCentered>
-        Open the pairing screen on your TV
+        Open your TV&apos;s pairing screen
       </Text>
       <View style={styles.status}>
         {isScanning ? (

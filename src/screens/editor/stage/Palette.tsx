@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   // At large text sizes "Touchpad" extends into the items beside it, whose names are short.
-  name: { maxWidth: '140%', letterSpacing: -0.2 },
+  name: { minWidth: '140%', textAlign: 'center', pointerEvents: 'none', letterSpacing: -0.2 },
   unavailable: { opacity: 0.4 },
 });
