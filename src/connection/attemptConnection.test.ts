@@ -129,13 +129,22 @@ test('the connection proceeds when registerApp returns false and the callback re
   expect(connection.getState().status).toBe('connected');
 });
 
-test('a profile that another app holds fails as profileBusy, and Retry works once it is free', async () => {
+test('a profile that another app holds fails as profileBusy', async () => {
+  const { connectTo, connection } = await createConnectionFixture({
+    hosts: [PAIRED_TV],
+    phone: { isProfileHeldByOtherApp: true },
+  });
+  await connectTo(PAIRED_TV);
+
+  expect(connection.getState()).toMatchObject({ status: 'failed', reason: 'profileBusy' });
+});
+
+test('Retry connects once the other app has released the profile', async () => {
   const { connectTo, connection, bluetooth, advanceByMs } = await createConnectionFixture({
     hosts: [PAIRED_TV],
     phone: { isProfileHeldByOtherApp: true },
   });
   await connectTo(PAIRED_TV);
-  expect(connection.getState()).toMatchObject({ status: 'failed', reason: 'profileBusy' });
 
   bluetooth.updatePhone({ isProfileHeldByOtherApp: false });
   connection.retry();

@@ -101,11 +101,18 @@ test('the wait fails as noHostPaired after 120 s', async () => {
   expect(connection.getState()).toMatchObject({ status: 'failed', reason: 'noHostPaired' });
 });
 
-test('declining the system dialog fails as discoverabilityDeclined, and Retry asks again', async () => {
+test('declining the system dialog fails as discoverabilityDeclined', async () => {
+  const { connection } = await createDiscoverableFixture({
+    phone: { acceptsDiscoverableDialog: false },
+  });
+
+  expect(connection.getState()).toMatchObject({ status: 'failed', reason: 'discoverabilityDeclined' });
+});
+
+test('Retry shows a declined system dialog again', async () => {
   const { connection, bluetooth, advanceByMs } = await createDiscoverableFixture({
     phone: { acceptsDiscoverableDialog: false },
   });
-  expect(connection.getState()).toMatchObject({ status: 'failed', reason: 'discoverabilityDeclined' });
 
   connection.retry();
   await advanceByMs(1000);

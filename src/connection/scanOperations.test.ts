@@ -83,6 +83,7 @@ describe('a scan', () => {
 
     await advanceByMs(2000);
 
+    expect(handleUpdate).toHaveBeenCalled();
     expect(handleUpdate.mock.calls.length).toBeLessThanOrEqual(8);
   });
 });

@@ -57,6 +57,15 @@ test('acceptance check 11: the screen stays on through 60 idle seconds, until th
   await expect.poll(() => isScreenKeptOn(page)).toBe(false);
 });
 
+test("excludes the system's edge gestures until the player exits", async ({ page, phone }) => {
+  await playLayout(phone, 'Classic');
+  await expect.poll(() => getBluetoothStatus(page)).toMatchObject({ isGestureExclusionEnabled: true });
+
+  await chooseMenuItem(page, phone, 'Exit');
+
+  await expect.poll(() => getBluetoothStatus(page)).toMatchObject({ isGestureExclusionEnabled: false });
+});
+
 test('disables the controls while it reconnects', async ({ page, phone, touchScreen }) => {
   await playLayout(phone, 'Classic');
   await dropLink(page);
