@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { getBindingName } from '../model/bindings';
 import type { PlacedControl } from '../model/geometry';
+import { getRectStyle } from '../ui/getRectStyle';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
@@ -25,7 +26,7 @@ export function ControlAccessibilityView({
       aria-disabled={!isEnabled}
       accessibilityActions={isPressable ? ACTIVATE_ACTIONS : undefined}
       onAccessibilityAction={onActivate}
-      style={{ position: 'absolute', left: shape.x, top: shape.y, width: shape.width, height: shape.height }}
+      style={getRectStyle(shape)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '../../../modules/hid-device/src';
 import type { TouchHandler } from '../../controls/useTouchForwarding';
+import { updatePointerIds } from '../../input/updatePointerIds';
 
 /** A thumb that misses a control reaches the menu handle within this time of its last touch. */
 export const IDLE_DELAY_MS = 400;
@@ -16,14 +17,8 @@ export function createTouchActivityTracker(clock: Clock): TouchActivityTracker {
 
   return {
     recordTouches(phase, touches) {
-      if (phase === 'move') return;
-      if (phase === 'down') {
-        for (const { id } of touches) pointerIds.add(id);
-        return;
-      }
-      if (phase === 'cancel') pointerIds.clear();
-      for (const { id } of touches) pointerIds.delete(id);
-      lastReleaseTimeMs = clock.getTimeMs();
+      updatePointerIds(pointerIds, phase, touches);
+      if (phase === 'up' || phase === 'cancel') lastReleaseTimeMs = clock.getTimeMs();
     },
     isIdle: () => pointerIds.size === 0 && clock.getTimeMs() - lastReleaseTimeMs >= IDLE_DELAY_MS,
   };

@@ -2,7 +2,6 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 
 import type { Device } from '../../model/device';
-import { useRuntime } from '../../runtime/useRuntime';
 import { useServices } from '../../services/ServicesContext';
 import { selectConnection } from '../../state/connectionSlice';
 import { forgetDevice } from '../../state/devicesSlice';
@@ -19,14 +18,11 @@ type ForgetDevicesSheetProps = { devices: readonly Device[]; onClose: () => void
 export function ForgetDevicesSheet({ devices, onClose }: ForgetDevicesSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { hidBinding } = useServices();
-  const { connection } = useRuntime();
   const { device: activeDevice, status } = useAppSelector(selectConnection);
-  const includesActiveDevice = devices.some(({ id }) => id === activeDevice?.id);
+  const includesConnectedDevice = status === 'connected' && devices.some(({ id }) => id === activeDevice?.id);
   const singleDevice = devices.length === 1 ? devices[0] : undefined;
 
   function forgetDevices(): void {
-    // A reconnection would save the device again.
-    if (includesActiveDevice) connection.disconnect();
     for (const { id } of devices) dispatch(forgetDevice(id));
     onClose();
   }
@@ -34,11 +30,7 @@ export function ForgetDevicesSheet({ devices, onClose }: ForgetDevicesSheetProps
   return (
     <Sheet title={singleDevice ? `Forget “${singleDevice.name}”?` : 'Forget all devices?'} onClose={onClose}>
       <Confirmation
-        message={
-          includesActiveDevice && status === 'connected'
-            ? `This disconnects you. ${PAIRING_NOTE}`
-            : PAIRING_NOTE
-        }
+        message={includesConnectedDevice ? `This disconnects you. ${PAIRING_NOTE}` : PAIRING_NOTE}
         confirmLabel={singleDevice ? 'Forget device' : `Forget ${devices.length} devices`}
         onConfirm={forgetDevices}
         onCancel={onClose}

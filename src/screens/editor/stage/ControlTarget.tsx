@@ -7,10 +7,10 @@ import { convertFrameToRect } from '../../../model/geometry';
 import type { LayoutElement } from '../../../model/layout';
 import { elementSelected, frameChanged } from '../../../state/editorSlice';
 import { useAppDispatch } from '../../../state/hooks';
+import { getRectStyle } from '../../../ui/getRectStyle';
 import { describeElement } from '../controlText';
 import type { ElementErrors } from '../validateDraft';
 
-import { getRectStyle } from './getRectStyle';
 import type { StageGeometry } from './stageGeometry';
 
 const MOVE_STEP_DP = 2 * GRID_STEP_DP;

@@ -9,13 +9,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { ELEMENT_TYPES, type ElementType } from '../../../model/bindings';
 import type { Rect } from '../../../model/shapes';
+import { getRectStyle } from '../../../ui/getRectStyle';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { colors, radii } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { TYPE_NAMES } from '../controlText';
-
-import { getRectStyle } from './getRectStyle';
 
 const ICONS: Record<ElementType, IconComponent> = {
   button: Circle,

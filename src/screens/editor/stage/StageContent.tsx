@@ -16,17 +16,17 @@ import {
   selectUnselectedElements,
 } from '../../../state/editorSlice';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { getRectStyle } from '../../../ui/getRectStyle';
 import { colors } from '../../../ui/theme';
 import type { ElementActions } from '../useElementActions';
 import type { ElementErrors } from '../validateDraft';
 
 import { ControlTarget } from './ControlTarget';
-import { CornerButtons } from './CornerButtons';
 import { createDragSession } from './createDragSession';
 import { drawActiveLayer, drawStaticLayer } from './drawStage';
 import { EmptyCanvas } from './EmptyCanvas';
-import { getRectStyle } from './getRectStyle';
 import { Palette } from './Palette';
+import { ReservedCorners } from './ReservedCorners';
 import type { StageGeometry } from './stageGeometry';
 
 export type StageProps = {
@@ -101,7 +101,7 @@ export function StageContent({
         <View testID="editor-canvas" style={getRectStyle(geometry.canvas)}>
           {elements.length === 0 && <EmptyCanvas error={elementCountError} />}
         </View>
-        <CornerButtons elements={elements} geometry={geometry} />
+        <ReservedCorners elements={elements} geometry={geometry} />
         {elements.map((element) => (
           <ControlTarget
             key={element.id}

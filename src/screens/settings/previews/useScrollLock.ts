@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
 import type { TouchHandler } from '../../../controls/useTouchForwarding';
+import { updatePointerIds } from '../../../input/updatePointerIds';
 
 type ScrollLock = { isScrollLocked: boolean; trackTouches: TouchHandler };
 
@@ -11,11 +12,8 @@ export function useScrollLock(): ScrollLock {
   const [isScrollLocked, setIsScrollLocked] = useState(false);
 
   const trackTouches = useCallback<TouchHandler>((phase, touches) => {
-    const pointerIds = pointerIdsRef.current;
-    if (phase === 'down') touches.forEach(({ id }) => pointerIds.add(id));
-    if (phase === 'up') touches.forEach(({ id }) => pointerIds.delete(id));
-    if (phase === 'cancel') pointerIds.clear();
-    setIsScrollLocked(pointerIds.size > 0);
+    updatePointerIds(pointerIdsRef.current, phase, touches);
+    setIsScrollLocked(pointerIdsRef.current.size > 0);
   }, []);
 
   // Leaving the screen unmounts the previews, which then report no release.

@@ -6,18 +6,18 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER_BUTTON_SIZE_DP, placeCornerButtons } from '../../../model/geometry';
 import type { LayoutElement } from '../../../model/layout';
 import { scaleShape, type Shape } from '../../../model/shapes';
+import { getRectStyle } from '../../../ui/getRectStyle';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { colors, radii } from '../../../ui/theme';
 
-import { getRectStyle } from './getRectStyle';
 import type { StageGeometry } from './stageGeometry';
 
 /** The Controller draws these buttons smaller than their touch targets. */
 const FACE_SCALE = 0.75;
 
-type CornerButtonProps = { shape: Shape; icon: IconComponent; label: string };
+type ReservedCornerProps = { shape: Shape; icon: IconComponent; label: string };
 
-function CornerButton({ shape, icon, label }: CornerButtonProps): ReactElement {
+function ReservedCorner({ shape, icon, label }: ReservedCornerProps): ReactElement {
   const face = scaleShape(shape, FACE_SCALE);
   return (
     <View accessible role="img" aria-label={label} style={[styles.face, getRectStyle(face)]}>
@@ -26,16 +26,19 @@ function CornerButton({ shape, icon, label }: CornerButtonProps): ReactElement {
   );
 }
 
-type CornerButtonsProps = { elements: readonly LayoutElement[]; geometry: StageGeometry };
+type ReservedCornersProps = { elements: readonly LayoutElement[]; geometry: StageGeometry };
 
 /** Shows the corners that the Controller keeps for its own buttons. */
-export function CornerButtons({ elements, geometry: { canvas, scale } }: CornerButtonsProps): ReactElement {
+export function ReservedCorners({
+  elements,
+  geometry: { canvas, scale },
+}: ReservedCornersProps): ReactElement {
   const { menuHandle, remoteShortcut } = placeCornerButtons(elements, canvas, CORNER_BUTTON_SIZE_DP * scale);
   return (
     <>
-      <CornerButton shape={menuHandle} icon={Ellipsis} label="Space kept for the menu" />
+      <ReservedCorner shape={menuHandle} icon={Ellipsis} label="Space kept for the menu" />
       {remoteShortcut && (
-        <CornerButton shape={remoteShortcut} icon={Tv} label="Space kept for the TV remote" />
+        <ReservedCorner shape={remoteShortcut} icon={Tv} label="Space kept for the TV remote" />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-import type { Rect } from '../../../model/shapes';
+import type { Rect } from '../model/shapes';
 
 export function getRectStyle({ x, y, width, height }: Rect): ViewStyle {
   return { position: 'absolute', left: x, top: y, width, height };
