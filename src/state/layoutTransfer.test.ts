@@ -88,7 +88,7 @@ test("gives a new ID to a layout that has a preset's ID", async () => {
 
 test('does not overwrite an unreadable record with the same ID', async () => {
   const key = `layout/${fighter.id}`;
-  const { store, services } = createStoreFixture({ textsByKey: { [key]: '{"version":2}' } });
+  const { store, services } = createStoreFixture({ storedValues: { [key]: '{"version":2}' } });
   services.files.queuePickedFile('layouts.json', createLayoutFileText([fighter]));
 
   const outcome = await store.dispatch(importLayouts());

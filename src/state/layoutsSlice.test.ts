@@ -104,7 +104,7 @@ test('keeps the current layout when another is deleted', () => {
 });
 
 test("selects Classic when the current layout's record is unreadable", () => {
-  const { store } = createStoreFixture({ textsByKey: { [`layout/${fighter.id}`]: '{' } });
+  const { store } = createStoreFixture({ storedValues: { [`layout/${fighter.id}`]: '{' } });
 
   store.dispatch(changeSettings({ currentLayoutId: fighter.id }));
 

@@ -60,7 +60,7 @@ test('acceptance check 7: after a 10 s dropout the banner shows reconnecting and
   await expect(banner).toHaveText(RECONNECTING_TEXT);
   await phone.skipTimeMs(10_000);
   await expect(banner).toHaveText(RECONNECTING_TEXT);
-  await page.evaluate(() => window.simulator.restoreLink());
+  await restoreLink(page);
 
   await expect(banner).toBeHidden();
   await touchScreen.press(phone.getControl('A'));

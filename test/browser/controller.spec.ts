@@ -3,9 +3,9 @@ import { PRESETS } from '../../src/model/presets';
 
 import { expect, getBounds, test } from './support';
 import { chooseMenuItem, playLayout } from './support/controller';
-import { waitForFrames } from './support/createPhone';
 import { getButton } from './support/locators';
 import { dropLink, getBluetoothStatus, getPlayedTicks, moveAppToBackground } from './support/simulator';
+import { waitForFrames } from './support/waitForFrames';
 
 function isScreenKeptOn(page) {
   return page.evaluate(() => window.simulator.keepAwake.isActive());

@@ -4,10 +4,10 @@ import { createElementAt } from '../fixtures/elements';
 import { createCustomLayout, createFullLayouts } from '../fixtures/layouts';
 
 import { expect, getBounds, getPoint, test } from './support';
-import { waitForFrames } from './support/createPhone';
 import { getCanvasPoint, getElement, openEditor } from './support/editor';
 import { getButton } from './support/locators';
 import { getToasts } from './support/simulator';
+import { waitForFrames } from './support/waitForFrames';
 import { countWorkDuring, installWorkCounters } from './support/workCounters';
 
 const SMALLEST_BUTTON = { x: 100, y: 60, width: 40, height: 18 };

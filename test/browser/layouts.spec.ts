@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { createCustomLayout, createFullLayouts, createLayoutFileText } from '../fixtures/layouts';
 
-import { expect, test, type Phone } from './support';
+import { expect, test, type Phone, type StartOptions } from './support';
 import { chooseLayoutOption, getLayoutCard, importFile } from './support/layoutsTab';
 import { getTab } from './support/locators';
 
@@ -13,11 +13,7 @@ const EMPTY_STATE_TEXT = 'No custom layouts yet — create one.';
 const fighter = createCustomLayout('Fighter');
 const racer = createCustomLayout('Racer');
 
-async function openLayoutsTab(
-  page: Page,
-  phone: Phone,
-  records?: Parameters<Phone['open']>[0],
-): Promise<void> {
+async function openLayoutsTab(page: Page, phone: Phone, records?: StartOptions): Promise<void> {
   await phone.open(records);
   await getTab(page, 'Layouts').click();
 }

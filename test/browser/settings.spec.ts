@@ -3,12 +3,12 @@ import type { Locator, Page } from '@playwright/test';
 import appConfig from '../../app.json';
 import { SAVED_COMPUTER, SAVED_TV } from '../fixtures/devices';
 
-import { expect, getBounds, getPoint, test, type Phone } from './support';
-import { waitForFrames } from './support/createPhone';
+import { expect, getBounds, getPoint, test, type Phone, type StartOptions } from './support';
 import { getButton, getTab } from './support/locators';
 import { getPlayedTicks, getSensorListenerCount, moveAppToBackground } from './support/simulator';
+import { waitForFrames } from './support/waitForFrames';
 
-async function openSettings(page: Page, phone: Phone, options?: Parameters<Phone['open']>[0]): Promise<void> {
+async function openSettings(page: Page, phone: Phone, options?: StartOptions): Promise<void> {
   await phone.open(options);
   await getTab(page, 'Settings').click();
 }

@@ -1,8 +1,8 @@
 import { LIVING_ROOM_TV } from '../../dev/fakes/bluetooth/hosts';
 
 import { expect, getBounds, getPoint, test } from './support';
-import { waitForFrames } from './support/createPhone';
 import { getTab } from './support/locators';
+import { waitForFrames } from './support/waitForFrames';
 
 test('a bond survives a restart of the app', async ({ page, phone }) => {
   await phone.open();

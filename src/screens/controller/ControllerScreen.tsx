@@ -14,9 +14,9 @@ import { useAppSelector } from '../../state/hooks';
 import { selectCurrentLayout } from '../../state/layoutsSlice';
 import { selectSettings } from '../../state/settingsSlice';
 import { colors } from '../../ui/theme';
+import { ConnectionBanner } from '../shared/connection/ConnectionBanner';
 
 import { CalibrationPrompt } from './CalibrationPrompt';
-import { ConnectionBanner } from './ConnectionBanner';
 import { ControllerOverlay } from './ControllerOverlay';
 import { CornerButtons } from './CornerButtons';
 import { createTouchActivityTracker } from './createTouchActivityTracker';

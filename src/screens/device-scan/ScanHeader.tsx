@@ -10,11 +10,11 @@ import { ListRow } from '../../ui/ListRow';
 import { Card } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/theme';
-import { Beacon } from '../shared/connection/Beacon';
+import { StatusGraphic } from '../shared/connection/StatusGraphic';
 
 import { useRemainingSeconds } from './useRemainingSeconds';
 
-const BEACON_HEIGHT_FRACTION = 0.17;
+const GRAPHIC_HEIGHT_FRACTION = 0.17;
 
 function Progress({ endTimeMs }: { endTimeMs: number }): ReactElement {
   return (
@@ -32,10 +32,10 @@ export function ScanHeader({ endTimeMs }: { endTimeMs: number | null }): ReactEl
 
   return (
     <View style={styles.header}>
-      <Beacon
+      <StatusGraphic
         icon={BluetoothSearching}
         tone={isScanning ? 'success' : 'neutral'}
-        size={Math.round(height * BEACON_HEIGHT_FRACTION)}
+        size={Math.round(height * GRAPHIC_HEIGHT_FRACTION)}
         isPulsing={isScanning}
       />
       <Text variant="heading" isCentered>

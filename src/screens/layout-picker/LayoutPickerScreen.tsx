@@ -5,8 +5,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../state/hooks';
 import { changeSettings } from '../../state/settingsSlice';
 import { Screen } from '../../ui/Screen';
-
-import { LayoutGrid } from './LayoutGrid';
+import { LayoutGrid } from '../shared/layout-grid/LayoutGrid';
 
 export function LayoutPickerScreen({ navigation }: StackScreenProps<'LayoutPicker'>): ReactElement {
   const dispatch = useAppDispatch();

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { sizes } from '../../../src/ui/theme';
 
-import { waitForFrames } from './createPhone';
+import { waitForFrames } from './waitForFrames';
 
 const INTERACTIVE_ROLES = ['button', 'link', 'radio', 'slider', 'switch', 'tab', 'textbox'];
 

@@ -2,15 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { IDLE_DELAY_MS } from '../../../src/screens/controller/createTouchActivityTracker';
 
-import type { Phone } from './createPhone';
+import type { Phone, StartOptions } from './createPhone';
 import { getButton } from './locators';
 
 /** Starts the app, connects to the TV and opens the layout. */
-export async function playLayout(
-  phone: Phone,
-  layoutName: string,
-  options?: Parameters<Phone['open']>[0],
-): Promise<void> {
+export async function playLayout(phone: Phone, layoutName: string, options?: StartOptions): Promise<void> {
   await phone.open(options);
   await phone.connectToTv();
   await phone.pickLayout(layoutName);

@@ -4,15 +4,18 @@ import type { SimulatorOptions } from '../../../dev/phone/Simulator';
 import type { TvState } from '../../../dev/tv/tvState';
 
 import { getLayoutCard } from './layoutsTab';
+import { getButton } from './locators';
 import { seedStorage, type StoredRecords } from './seedStorage';
+import { waitForFrames } from './waitForFrames';
 
+export type StartOptions = SimulatorOptions & StoredRecords;
 export type Orientation = 'portrait' | 'landscape';
 export type SafeAreaInsets = { top?: number; right?: number; bottom?: number; left?: number };
 
-/** The app alone in the page. For any other hook, use `page.evaluate(() => window.simulator…)`. */
+/** The app alone in the page. For any other hook, see simulator.ts. */
 export type Phone = {
   /** Starts the app in the given simulated state, with the given records stored. */
-  open(options?: SimulatorOptions & StoredRecords): Promise<void>;
+  open(options?: StartOptions): Promise<void>;
   /** Restarts the app. Stored records and bonds remain. */
   restart(): Promise<void>;
   /** Swaps the viewport's sides if necessary. A page cannot turn itself, as the app turns a phone. */
@@ -83,7 +86,7 @@ export function createPhone(page: Page, session: CDPSession, origin: string): Ph
     skipTimeMs: (durationMs) => page.evaluate((timeMs) => window.simulator.skipTimeMs(timeMs), durationMs),
     waitForRoute,
     async connectToTv() {
-      await page.getByRole('button', { name: 'Connect', exact: true }).click();
+      await getButton(page, 'Connect').click();
       await waitForRoute('DeviceScan');
       await page.getByRole('button', { name: 'Living Room TV' }).click();
       await waitForRoute('LayoutPicker');
@@ -97,13 +100,4 @@ export function createPhone(page: Page, session: CDPSession, origin: string): Ph
     getTvState,
     expectTvState: (expectedState) => expect.poll(getTvState).toMatchObject(expectedState),
   };
-}
-
-/** A size change reaches the screen through a resize observer, a React render and a Skia draw, one frame each. */
-const LAYOUT_FRAME_COUNT = 6;
-
-export async function waitForFrames(page: Page): Promise<void> {
-  await page.evaluate(async (frameCount) => {
-    for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) await new Promise(requestAnimationFrame);
-  }, LAYOUT_FRAME_COUNT);
 }

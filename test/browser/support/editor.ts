@@ -2,10 +2,11 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Point } from '../../../src/model/shapes';
 
-import { waitForFrames, type Phone } from './createPhone';
+import type { Phone } from './createPhone';
 import { getPoint } from './createTouchScreen';
 import { chooseLayoutOption } from './layoutsTab';
 import { getButton, getTab } from './locators';
+import { waitForFrames } from './waitForFrames';
 
 /** From any tab: opens the custom layout `layoutName`, or a new layout. Ends in landscape. */
 export async function openEditor(page: Page, phone: Phone, layoutName?: string): Promise<void> {

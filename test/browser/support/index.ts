@@ -8,7 +8,7 @@ import { createTouchScreen, type TouchScreen } from './createTouchScreen';
 import { saveScreenshot } from './saveScreenshot';
 
 export { expect };
-export type { Phone };
+export type { Phone, StartOptions } from './createPhone';
 export { getBounds, getPoint, type TouchScreen } from './createTouchScreen';
 
 export type ScreenshotOptions = { textScale: number };

@@ -1,6 +1,6 @@
 import type { JSHandle, Page } from '@playwright/test';
 
-import { waitForFrames } from './createPhone';
+import { waitForFrames } from './waitForFrames';
 
 /** Longer than the app's transitions, which run in JavaScript, where Playwright cannot finish them. */
 const TRANSITION_TIMEOUT_MS = 400;

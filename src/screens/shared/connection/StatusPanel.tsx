@@ -6,10 +6,10 @@ import type { StatusTone } from '../../../ui/StatusChip';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 
-import { Beacon } from './Beacon';
+import { StatusGraphic } from './StatusGraphic';
 
-/** With less than `min` free, the beacon is left out, so that the words and actions stay in view. */
-const BEACON_SIZE_RANGE_DP = { min: 72, max: 232 };
+/** With less than `min` free, the graphic is left out, so that the words and actions stay in view. */
+const GRAPHIC_SIZE_RANGE_DP = { min: 72, max: 232 };
 
 export type StatusContent = {
   icon: IconComponent;
@@ -19,23 +19,23 @@ export type StatusContent = {
   isPulsing?: boolean;
 };
 
-/** The connection's state in words, below a beacon that takes the height which the words leave free. */
+/** The connection's state in words, below a graphic that takes the height which the words leave free. */
 export function StatusPanel({
   title,
   message,
   children,
-  ...beaconProps
+  ...graphicProps
 }: StatusContent & { children?: ReactNode }): ReactElement {
-  const [beaconSize, setBeaconSize] = useState(0);
+  const [graphicSize, setGraphicSize] = useState(0);
 
   return (
     <View style={styles.panel}>
       <View
-        style={styles.beaconArea}
-        onLayout={({ nativeEvent }) => setBeaconSize(Math.floor(nativeEvent.layout.height))}
+        style={styles.graphicArea}
+        onLayout={({ nativeEvent }) => setGraphicSize(Math.floor(nativeEvent.layout.height))}
       >
-        <View style={styles.beacon}>
-          {beaconSize >= BEACON_SIZE_RANGE_DP.min && <Beacon size={beaconSize} {...beaconProps} />}
+        <View style={styles.graphic}>
+          {graphicSize >= GRAPHIC_SIZE_RANGE_DP.min && <StatusGraphic size={graphicSize} {...graphicProps} />}
         </View>
       </View>
       <Text role="heading" variant="title" isCentered numberOfLines={3}>
@@ -53,8 +53,8 @@ export function StatusPanel({
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.lg },
-  beaconArea: { flexGrow: 1, maxHeight: BEACON_SIZE_RANGE_DP.max },
+  graphicArea: { flexGrow: 1, maxHeight: GRAPHIC_SIZE_RANGE_DP.max },
   // Out of the flow, so that the measured size has no effect on the measurement.
-  beacon: { position: 'absolute', inset: 0, alignItems: 'center' },
+  graphic: { position: 'absolute', inset: 0, alignItems: 'center' },
   details: { gap: spacing.md, paddingTop: spacing.sm },
 });

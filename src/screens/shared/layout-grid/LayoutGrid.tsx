@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import type { Layout } from '../../model/layout';
-import { PRESET_LAYOUTS } from '../../model/presets';
-import { useAppSelector } from '../../state/hooks';
-import { selectCurrentLayout, selectCustomLayouts } from '../../state/layoutsSlice';
-import { SectionTitle } from '../../ui/Section';
-import { spacing } from '../../ui/theme';
+import type { Layout } from '../../../model/layout';
+import { PRESET_LAYOUTS } from '../../../model/presets';
+import { useAppSelector } from '../../../state/hooks';
+import { selectCurrentLayout, selectCustomLayouts } from '../../../state/layoutsSlice';
+import { SectionTitle } from '../../../ui/Section';
+import { spacing } from '../../../ui/theme';
 
 import { LayoutCard } from './LayoutCard';
 

@@ -21,7 +21,7 @@ const RINGS = [
 ];
 const PULSE_DURATION_MS = 1800;
 
-type BeaconProps = { icon: IconComponent; tone: StatusTone; size: number; isPulsing?: boolean };
+type StatusGraphicProps = { icon: IconComponent; tone: StatusTone; size: number; isPulsing?: boolean };
 
 /** A ring that travels outwards. With "remove animations" on, Reanimated leaves it at its invisible end. */
 function Pulse({ color }: { color: string }): ReactElement {
@@ -39,7 +39,7 @@ function Pulse({ color }: { color: string }): ReactElement {
   return <Animated.View style={[styles.pulse, { borderColor: color }, animatedStyle]} />;
 }
 
-export function Beacon({ icon, tone, size, isPulsing }: BeaconProps): ReactElement {
+export function StatusGraphic({ icon, tone, size, isPulsing }: StatusGraphicProps): ReactElement {
   const gradientId = useId();
   const colorName = STATUS_COLORS[tone].content;
   const color = colors[colorName];

@@ -4,17 +4,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { FailedState } from '../../connection/connectionState';
-import { selectConnection } from '../../state/connectionSlice';
-import { useAppSelector } from '../../state/hooks';
-import { Button } from '../../ui/Button';
-import { Icon, type IconComponent } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { colors, radii, sizes, spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
-import { getFailureContent, RECONNECTING_MESSAGE } from '../shared/connection/statusContent';
-import { useRecoveryAction } from '../shared/connection/useRecoveryAction';
-import { useStartConnecting } from '../shared/connection/useStartConnecting';
+import type { FailedState } from '../../../connection/connectionState';
+import { selectConnection } from '../../../state/connectionSlice';
+import { useAppSelector } from '../../../state/hooks';
+import { Button } from '../../../ui/Button';
+import { Icon, type IconComponent } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { colors, radii, sizes, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+
+import { getFailureContent, RECONNECTING_MESSAGE } from './statusContent';
+import { useRecoveryAction } from './useRecoveryAction';
+import { useStartConnecting } from './useStartConnecting';
 
 const MAX_CARD_WIDTH_DP = 420;
 /** Larger text would widen the button into Touchpad's left click button. */

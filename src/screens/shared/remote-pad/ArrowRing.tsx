@@ -5,10 +5,10 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { colors, radii } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { colors, radii } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
 
 import type { RemoteKeys } from './useRemoteKeys';
 

@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { RemoteKey } from '../../../modules/hid-device/src';
-import { usePlayHaptic } from '../../runtime/usePlayHaptic';
-import { useRuntime } from '../../runtime/useRuntime';
-import { useInterruptionListener } from '../../services/useInterruptionListener';
-import { selectConnection } from '../../state/connectionSlice';
-import { useAppSelector } from '../../state/hooks';
-import type { TouchableProps } from '../../ui/Touchable';
+import type { RemoteKey } from '../../../../modules/hid-device/src';
+import { usePlayHaptic } from '../../../runtime/usePlayHaptic';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { useInterruptionListener } from '../../../services/useInterruptionListener';
+import { selectConnection } from '../../../state/connectionSlice';
+import { useAppSelector } from '../../../state/hooks';
+import type { TouchableProps } from '../../../ui/Touchable';
 
 export type RemoteKeyProps = Pick<TouchableProps, 'disabled' | 'onPressIn' | 'onPressOut' | 'onPress'>;
 

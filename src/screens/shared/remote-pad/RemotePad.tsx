@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '../../ui/theme';
-import { Tile, tileGridStyle } from '../../ui/Tile';
+import { colors, spacing } from '../../../ui/theme';
+import { Tile, tileGridStyle } from '../../../ui/Tile';
 
 import { ArrowRing } from './ArrowRing';
 import { useRemoteKeys } from './useRemoteKeys';

@@ -2,13 +2,13 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LayoutThumbnail } from '../../controls/LayoutThumbnail';
-import type { Layout, PresetKey } from '../../model/layout';
-import { formatCount } from '../../ui/formatCount';
-import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { LayoutThumbnail } from '../../../controls/LayoutThumbnail';
+import type { Layout, PresetKey } from '../../../model/layout';
+import { formatCount } from '../../../ui/formatCount';
+import { IconButton } from '../../../ui/IconButton';
+import { Text } from '../../../ui/Text';
+import { colors, radii, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
 
 const BORDER_WIDTH = 2;
 
