@@ -58,11 +58,15 @@ test.describe('a new layout', () => {
     await tapPaletteItems(page, ['Button']);
   });
 
-  test('acceptance check 9: an unbound button blocks Save and is highlighted', async ({ page, phone }) => {
+  test('acceptance check 9: an unbound button blocks Save and is highlighted', async ({
+    page,
+    phone,
+    touchScreen,
+  }) => {
     await chooseOption(page, 'Nothing');
-    await tapPaletteItems(page, ['Stick']);
+    await touchScreen.drag(getButton(page, 'Add Stick'), await getCanvasPoint(page, 160, 200));
 
-    await getButton(page, 'Save').tap();
+    await getButton(page, 'Save').click();
 
     await expect(page.getByRole('alert')).toHaveText('Choose what this control sends.');
     await expect(getElement(page, 'unbound')).toHaveAttribute('aria-selected', 'true');

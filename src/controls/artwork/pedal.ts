@@ -17,7 +17,7 @@ export function drawPedalFace(
 ): void {
   drawText(canvas, getLabelText(element), fonts, {
     centerY: shape.y + shape.height * LABEL_POSITION,
-    fontSize: Math.min(shape.height * 0.16, 17),
+    fontSize: Math.min(shape.height * 0.16, 19),
     maxWidth: shape.width * 0.78,
     color: labelColor,
   });
