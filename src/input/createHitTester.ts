@@ -1,7 +1,6 @@
 import type { PlacedControl } from '../model/geometry';
 import {
   getCenter,
-  getDistance,
   getDistanceToShape,
   getGap,
   isCircle,
@@ -68,11 +67,12 @@ function findChordZones(areas: readonly HitArea[]): ChordZone[] {
 }
 
 function getEffectiveDistance(area: HitArea, position: Point, pressedIndices: readonly number[]): number {
-  const { shape, center } = area;
-  // Round buttons take most of the tests, and their distance costs a fraction of the general one.
+  // Round buttons take most of the tests. In an interpreter, a call for their distance doubles its cost.
+  const offsetX = position.x - area.center.x;
+  const offsetY = position.y - area.center.y;
   const distance = area.isRoundButton
-    ? getDistance(position, center) - shape.cornerRadius
-    : getDistanceToShape(position, shape);
+    ? Math.sqrt(offsetX * offsetX + offsetY * offsetY) - area.shape.cornerRadius
+    : getDistanceToShape(position, area.shape);
   return pressedIndices.includes(area.controlIndex) ? distance - HYSTERESIS_DP : distance;
 }
 
@@ -80,8 +80,8 @@ function isInChordZone(zone: ChordZone, position: Point, pressedIndices: readonl
   const firstDistance = getEffectiveDistance(zone.first, position, pressedIndices);
   const secondDistance = getEffectiveDistance(zone.second, position, pressedIndices);
   return (
-    Math.abs(firstDistance - secondDistance) <= zone.width &&
-    firstDistance + secondDistance <= zone.gap + MAX_CHORD_DETOUR_DP
+    firstDistance + secondDistance <= zone.gap + MAX_CHORD_DETOUR_DP &&
+    Math.abs(firstDistance - secondDistance) <= zone.width
   );
 }
 
@@ -111,9 +111,16 @@ function createCell(bounds: Rect, areas: readonly HitArea[], chordZones: readonl
   const getMinDistance = (area: HitArea): number => distances.get(area) ?? Infinity;
   return {
     areasFromTop: areas.filter((area) => getMinDistance(area) <= area.margin).reverse(),
-    chordZones: chordZones.filter(
-      ({ first, second, gap }) => getMinDistance(first) + getMinDistance(second) <= gap + MAX_CHORD_DETOUR_DP,
-    ),
+    chordZones: chordZones.filter(({ first, second, gap, width }) => {
+      const maxDistanceSum = gap + MAX_CHORD_DETOUR_DP;
+      const firstDistance = getMinDistance(first);
+      const secondDistance = getMinDistance(second);
+      // The second bound follows from the first and from the zone's width.
+      return (
+        firstDistance + secondDistance <= maxDistanceSum &&
+        Math.max(firstDistance, secondDistance) <= (maxDistanceSum + width) / 2
+      );
+    }),
   };
 }
 

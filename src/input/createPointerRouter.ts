@@ -16,7 +16,10 @@ export type PointerRouter = {
 type Route = {
   pointer: Pointer;
   controlIndices: readonly number[];
-  /** A captured pointer stays with its control wherever it moves. Any other slides between buttons. */
+  /**
+   * A captured pointer stays with its control wherever it moves. Any other slides between buttons,
+   * which do not read its position, so its moves leave `pointer` unchanged.
+   */
   isCaptured: boolean;
 };
 
@@ -79,11 +82,15 @@ export function createPointerRouter(
   function handleMove(touch: TouchPoint, timeMs: number): void {
     const route = routesByPointerId.get(touch.id);
     if (!route) return;
-    movePointer(route.pointer, touch);
     if (route.isCaptured) {
+      movePointer(route.pointer, touch);
       for (const controlIndex of route.controlIndices) emitEvent(controlIndex, 'move', route.pointer, timeMs);
     } else {
-      assignControls(route, findControlIndices(touch, route.controlIndices).filter(isButton), timeMs);
+      // A hit is one control of any type, or the two buttons of a chord.
+      const hitIndices = findControlIndices(touch, route.controlIndices);
+      const isUnchanged =
+        hitIndices[0] === route.controlIndices[0] && hitIndices[1] === route.controlIndices[1];
+      if (!isUnchanged) assignControls(route, hitIndices.filter(isButton), timeMs);
     }
   }
 
