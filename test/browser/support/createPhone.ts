@@ -39,7 +39,7 @@ export type Phone = {
 /** Loading includes the compilation of Skia's WebAssembly. */
 export const STARTUP_TIMEOUT_MS = 90_000;
 
-export function createPhone(page: Page, session: CDPSession, origin: string): Phone {
+export function createPhone(page: Page, session: CDPSession): Phone {
   async function waitForFirstScreen(): Promise<void> {
     await page.waitForFunction(() => window.simulator?.getRouteName(), undefined, {
       timeout: STARTUP_TIMEOUT_MS,
@@ -64,7 +64,7 @@ export function createPhone(page: Page, session: CDPSession, origin: string): Ph
 
   return {
     async open({ phone, hosts, motion, ...records } = {}) {
-      await seedStorage(page.context(), origin, records);
+      await seedStorage(page, records);
       await page.addInitScript((options) => (window.simulatorOptions = options), { phone, hosts, motion });
       await page.goto('/?phone');
       await waitForFirstScreen();

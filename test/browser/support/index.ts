@@ -33,8 +33,7 @@ export const test = baseTest.extend<Fixtures & ScreenshotOptions>({
 
   devToolsSession: async ({ context, page }, provide) => provide(await context.newCDPSession(page)),
 
-  phone: ({ page, devToolsSession, previewOrigin }, provide) =>
-    provide(createPhone(page, devToolsSession, previewOrigin)),
+  phone: ({ page, devToolsSession }, provide) => provide(createPhone(page, devToolsSession)),
 
   touchScreen: ({ page, devToolsSession }, provide) => provide(createTouchScreen(page, devToolsSession)),
 

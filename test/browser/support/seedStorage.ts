@@ -1,4 +1,6 @@
-import type { BrowserContext } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
 
 import { createMemoryStore } from '../../../dev/fakes/createFakeKeyValueStore';
 import { APP_KEY_PREFIX } from '../../../dev/phone/browserStorage';
@@ -15,20 +17,25 @@ export type StoredRecords = {
   storedValues?: Record<string, string>;
 };
 
-/** Replaces the stored data. The records are written by the app's own storage code, so they must be valid. */
-export async function seedStorage(
-  context: BrowserContext,
-  origin: string,
-  records: StoredRecords,
-): Promise<void> {
+/** Replaces the stored data at the next page load. The records are written by the app's own storage code, so they must be valid. */
+export async function seedStorage(page: Page, records: StoredRecords): Promise<void> {
   const store = createMemoryStore(records.storedValues);
   const storage = createStorage(store);
   storage.saveSettings(records.settings ?? {});
   for (const layout of records.layouts ?? []) storage.layouts.save(layout);
   for (const device of records.devices ?? []) storage.devices.save(device);
 
-  const localStorage = store
+  const entries = store
     .getAllKeys()
-    .map((key) => ({ name: APP_KEY_PREFIX + key, value: store.getString(key) ?? '' }));
-  await context.setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
+    .map((key) => [APP_KEY_PREFIX + key, store.getString(key) ?? ''] as const);
+  // `setStorageState` writes from a temporary page, and loses the last of many records when that page closes.
+  await page.addInitScript(
+    (seed) => {
+      if (sessionStorage.getItem(seed.id)) return;
+      sessionStorage.setItem(seed.id, 'applied');
+      localStorage.clear();
+      for (const [key, value] of seed.entries) localStorage.setItem(key, value);
+    },
+    { id: randomUUID(), entries },
+  );
 }
