@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { hasBinding, type LayoutElement } from '../../model/layout';
-import { SettingSlider } from '../shared/SettingSlider';
+import { SettingSlider } from '../common/SettingSlider';
 
 /** The settings that affect the layout in play. */
 export function AdjustPanel({ elements }: { elements: readonly LayoutElement[] }): ReactElement {

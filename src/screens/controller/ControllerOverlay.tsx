@@ -11,9 +11,9 @@ import { IconButton } from '../../ui/IconButton';
 import { Overlay } from '../../ui/Overlay';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
-import { DeviceChip } from '../shared/connection/DeviceChip';
-import { LayoutGrid } from '../shared/layout-grid/LayoutGrid';
-import { RemotePad } from '../shared/remote-pad/RemotePad';
+import { DeviceChip } from '../common/connection/DeviceChip';
+import { LayoutGrid } from '../common/layout-grid/LayoutGrid';
+import { RemotePad } from '../common/remote-pad/RemotePad';
 
 import { AdjustPanel } from './AdjustPanel';
 import { MenuPanel, type PanelName } from './MenuPanel';

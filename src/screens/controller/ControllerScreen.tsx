@@ -14,7 +14,7 @@ import { useAppSelector } from '../../state/hooks';
 import { selectCurrentLayout } from '../../state/layoutsSlice';
 import { selectSettings } from '../../state/settingsSlice';
 import { colors } from '../../ui/theme';
-import { ConnectionBanner } from '../shared/connection/ConnectionBanner';
+import { ConnectionBanner } from '../common/connection/ConnectionBanner';
 
 import { CalibrationPrompt } from './CalibrationPrompt';
 import { ControllerOverlay } from './ControllerOverlay';

@@ -11,7 +11,7 @@ import { Icon, type IconComponent } from '../../ui/Icon';
 import { STATUS_COLORS } from '../../ui/StatusChip';
 import { colors, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { STATUS_CHIPS } from '../shared/connection/statusChips';
+import { STATUS_CHIPS } from '../common/connection/statusChips';
 
 type CornerButtonProps = {
   shape: Shape;

@@ -7,14 +7,14 @@ import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Card } from '../../ui/Section';
-import { ActionRow } from '../shared/connection/ActionRow';
-import { RecoveryButton } from '../shared/connection/RecoveryButton';
+import { ActionRow } from '../common/connection/ActionRow';
+import { RecoveryButton } from '../common/connection/RecoveryButton';
 import {
   DEVICE_ICONS,
   getDeviceContent,
   getFailureContent,
   getUnpairActions,
-} from '../shared/connection/statusContent';
+} from '../common/connection/statusContent';
 
 import { HelpSheet } from './HelpSheet';
 import { StatusPage } from './StatusPage';

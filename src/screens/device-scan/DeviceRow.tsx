@@ -10,8 +10,8 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { colors, radii } from '../../ui/theme';
-import { formatLastPlayed } from '../shared/connection/formatLastPlayed';
-import { DEVICE_ICONS } from '../shared/connection/statusContent';
+import { formatLastPlayed } from '../common/connection/formatLastPlayed';
+import { DEVICE_ICONS } from '../common/connection/statusContent';
 
 const SIGNAL_BAR_HEIGHTS_DP = [5, 8, 11, 15];
 /** The last two bytes, which tell devices of one name apart. */

@@ -4,8 +4,8 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/useRuntime';
 import { selectAvailability, selectConnection } from '../../state/connectionSlice';
 import { useAppSelector } from '../../state/hooks';
-import { RecoveryButton } from '../shared/connection/RecoveryButton';
-import { CHECKING_CONTENT, getBlockerContent } from '../shared/connection/statusContent';
+import { RecoveryButton } from '../common/connection/RecoveryButton';
+import { CHECKING_CONTENT, getBlockerContent } from '../common/connection/statusContent';
 
 import { ConnectingPage, FailurePage } from './AttemptPages';
 import { DeviceListPage } from './DeviceListPage';

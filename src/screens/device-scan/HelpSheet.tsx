@@ -16,7 +16,7 @@ import { SectionTitle } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
-import type { Action } from '../shared/connection/ActionRow';
+import type { Action } from '../common/connection/ActionRow';
 
 import { AddressForm } from './AddressForm';
 import { DEVICE_GUIDES, PROBLEM_GUIDES, type Guide, type GuideAction } from './pairingGuides';

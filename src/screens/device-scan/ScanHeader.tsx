@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Card } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/theme';
-import { StatusGraphic } from '../shared/connection/StatusGraphic';
+import { StatusGraphic } from '../common/connection/StatusGraphic';
 
 import { useRemainingSeconds } from './useRemainingSeconds';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useBackListener } from '../../services/useBackListener';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
-import { StatusPanel, type StatusContent } from '../shared/connection/StatusPanel';
+import { StatusPanel, type StatusContent } from '../common/connection/StatusPanel';
 
 export const DEVICE_SCAN_TITLE = 'Find your TV';
 

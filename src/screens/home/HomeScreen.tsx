@@ -10,9 +10,9 @@ import { Button } from '../../ui/Button';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { StatusChip } from '../../ui/StatusChip';
 import { spacing } from '../../ui/theme';
-import { RecoveryButton } from '../shared/connection/RecoveryButton';
-import { STATUS_CHIPS } from '../shared/connection/statusChips';
-import { useStartConnecting } from '../shared/connection/useStartConnecting';
+import { RecoveryButton } from '../common/connection/RecoveryButton';
+import { STATUS_CHIPS } from '../common/connection/statusChips';
+import { useStartConnecting } from '../common/connection/useStartConnecting';
 
 import { CancelButton } from './CancelButton';
 import { CurrentLayoutCard } from './CurrentLayoutCard';

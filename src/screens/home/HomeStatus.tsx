@@ -11,8 +11,8 @@ import { useServices } from '../../services/ServicesContext';
 import { selectAvailability } from '../../state/connectionSlice';
 import { selectLastDevice } from '../../state/devicesSlice';
 import { useAppSelector } from '../../state/hooks';
-import { ActionRow, type Action } from '../shared/connection/ActionRow';
-import { formatLastPlayed } from '../shared/connection/formatLastPlayed';
+import { ActionRow, type Action } from '../common/connection/ActionRow';
+import { formatLastPlayed } from '../common/connection/formatLastPlayed';
 import {
   CHECKING_CONTENT,
   DEVICE_ICONS,
@@ -20,9 +20,9 @@ import {
   getDeviceContent,
   getFailureContent,
   getUnpairActions,
-} from '../shared/connection/statusContent';
-import { StatusPanel, type StatusContent } from '../shared/connection/StatusPanel';
-import { useRecoveryAction } from '../shared/connection/useRecoveryAction';
+} from '../common/connection/statusContent';
+import { StatusPanel, type StatusContent } from '../common/connection/StatusPanel';
+import { useRecoveryAction } from '../common/connection/useRecoveryAction';
 
 const FIRST_USE_CONTENT: StatusContent = {
   icon: Tv,

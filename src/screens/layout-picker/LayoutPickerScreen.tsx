@@ -5,7 +5,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../state/hooks';
 import { changeSettings } from '../../state/settingsSlice';
 import { Screen } from '../../ui/Screen';
-import { LayoutGrid } from '../shared/layout-grid/LayoutGrid';
+import { LayoutGrid } from '../common/layout-grid/LayoutGrid';
 
 export function LayoutPickerScreen({ navigation }: StackScreenProps<'LayoutPicker'>): ReactElement {
   const dispatch = useAppDispatch();

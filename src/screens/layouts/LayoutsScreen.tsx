@@ -9,7 +9,7 @@ import { changeSettings } from '../../state/settingsSlice';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
-import { LayoutGrid } from '../shared/layout-grid/LayoutGrid';
+import { LayoutGrid } from '../common/layout-grid/LayoutGrid';
 
 import { CustomSectionHeader } from './CustomSectionHeader';
 import { LayoutSheet } from './LayoutSheet';

@@ -6,9 +6,9 @@ import { selectConnection } from '../../state/connectionSlice';
 import { useAppSelector } from '../../state/hooks';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
-import { ConnectionBanner } from '../shared/connection/ConnectionBanner';
-import { DeviceChip } from '../shared/connection/DeviceChip';
-import { RemotePad } from '../shared/remote-pad/RemotePad';
+import { ConnectionBanner } from '../common/connection/ConnectionBanner';
+import { DeviceChip } from '../common/connection/DeviceChip';
+import { RemotePad } from '../common/remote-pad/RemotePad';
 
 export function RemoteScreen({ navigation }: StackScreenProps<'Remote'>): ReactElement {
   const isConnected = useAppSelector(selectConnection).status === 'connected';

@@ -13,8 +13,8 @@ import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { formatLastPlayed } from '../shared/connection/formatLastPlayed';
-import { DEVICE_ICONS } from '../shared/connection/statusContent';
+import { formatLastPlayed } from '../common/connection/formatLastPlayed';
+import { DEVICE_ICONS } from '../common/connection/statusContent';
 
 import { ForgetDevicesSheet } from './ForgetDevicesSheet';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { SettingSlider } from '../shared/SettingSlider';
+import { SettingSlider } from '../common/SettingSlider';
 
 import { AboutSection } from './AboutSection';
 import { DevicesSection } from './DevicesSection';

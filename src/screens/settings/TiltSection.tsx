@@ -4,7 +4,7 @@ import { getMaxSteeringAngleDeg, getSteeringValue, MAX_TILT_ANGLE_DEG } from '..
 import { useAppSelector } from '../../state/hooks';
 import { selectSettings } from '../../state/settingsSlice';
 import { Section } from '../../ui/Section';
-import { SettingSlider } from '../shared/SettingSlider';
+import { SettingSlider } from '../common/SettingSlider';
 
 import { TiltPreview } from './previews/TiltPreview';
 import { SettingNote } from './SettingNote';
